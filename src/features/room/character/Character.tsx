@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnimationClock } from '../animation/useAnimationClock';
+import { Group } from '../drawing/Group';
+import { CharacterRig } from './CharacterRig';
+import { getPoseFrame, type CharacterPose } from './poses';
+import { SleepSymbols } from './SleepSymbols';
+import { useCharacterFrame } from './useCharacterFrame';
+
+export type { CharacterPose };
+
+const ARTWORK_SIZE = 140;
+const GROUND_Y = 129;
+
+interface CharacterProps {
+  pose: CharacterPose;
+  /** Width and height in points. */
+  size: number;
+}
+
+export function Character({ pose, size }: CharacterProps): ReactElement {
+  const clock = useAnimationClock();
+  const frame = useCharacterFrame(clock, {
+    key: pose,
+    initialFrame: getPoseFrame(pose, 0),
+    getFrame: (elapsedSeconds) => {
+      'worklet';
+      return getPoseFrame(pose, elapsedSeconds);
+    },
+  });
+
+  return (
+    <View aria-hidden testID={`character-${pose}`} style={{ width: size, height: size }}>
+      <Group scale={size / ARTWORK_SIZE}>
+        <Group x={ARTWORK_SIZE / 2} y={GROUND_Y}>
+          <CharacterRig frame={frame} />
+          {pose === 'sleeping' && <SleepSymbols seconds={clock.seconds} />}
+        </Group>
+      </Group>
+    </View>
+  );
+}

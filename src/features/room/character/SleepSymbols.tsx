@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import type { DerivedValue } from 'react-native-reanimated';
+
+import { getArc, getSine } from '../animation/curves';
+import { Sprite } from '../drawing/Sprite';
+import { SLEEP_SYMBOL } from './accessoryArtwork';
+
+const PHASES = [0, 1 / 3, 2 / 3];
+const PERIOD_SECONDS = 4.8;
+
+interface SleepSymbolsProps {
+  seconds: DerivedValue<number>;
+}
+
+export function SleepSymbols({ seconds }: SleepSymbolsProps): ReactElement[] {
+  return PHASES.map((phase) => (
+    <Sprite
+      key={phase}
+      artwork={SLEEP_SYMBOL}
+      source={seconds}
+      getTransform={(value) => {
+        'worklet';
+        const progress = (value / PERIOD_SECONDS + phase) % 1;
+        const scale = 0.5 + 0.6 * progress;
+        return {
+          x: -38 - 16 * progress + 3 * getSine(progress, 0.7),
+          y: -96 - 42 * progress,
+          rotation: -10,
+          scaleX: scale,
+          scaleY: scale,
+          opacity: getArc(progress),
+        };
+      }}
+    />
+  ));
+}
