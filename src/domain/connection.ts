@@ -1,0 +1,6 @@
+export type Connection = {
+  id: string;
+  assistantName: string;
+  pairedAt: number;
+  lastSeenAt: number;
+};

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws, and can be passed as a callback. */
+  reportError: (error: unknown) => void;
+}
