@@ -1,0 +1,70 @@
+import type { ActivityAction } from '~/domain/activity';
+import {
+  type AlarmChanges,
+  toFailedAlarm,
+  toInactiveAlarm,
+} from '~/domain/alarm';
+import { applyChanges } from '~/domain/alarmChanges';
+import {
+  type AlarmResult,
+  type CommandOrigin,
+  runAlarmOperation,
+} from '~/features/alarms/alarmOperation';
+import { submitAlarm } from '~/features/alarms/submitAlarm';
+import { cancelSystemAlarm } from '~/features/alarms/systemAlarms';
+import type { Runtime } from '~/state/runtime';
+
+function getActivityAction({
+  enabled,
+  ...settings
+}: AlarmChanges): ActivityAction {
+  if (enabled === false) return 'disable';
+  return enabled && Object.keys(settings).length === 0 ? 'enable' : 'update';
+}
+
+/**
+ * Submits the changed alarm to the system, unless it is turned off. After a
+ * failure the alarm keeps its previous settings and its system alarm.
+ */
+export function updateAlarm(
+  runtime: Runtime,
+  alarmId: string,
+  changes: AlarmChanges,
+  origin?: CommandOrigin,
+): Promise<AlarmResult> {
+  const operation = { action: getActivityAction(changes), alarmId, origin };
+
+  return runAlarmOperation(runtime, operation, async (storedAlarm) => {
+    if (!storedAlarm) return { alarm: null, failReason: 'not_found' };
+
+    const now = runtime.services.clock.getNow();
+    const requestTime = { ...now, instant: origin?.requestedAt ?? now.instant };
+    const changedAlarm = {
+      ...storedAlarm,
+      ...applyChanges(storedAlarm, changes, requestTime),
+      enabled: changes.enabled ?? storedAlarm.enabled,
+      updatedAt: now.instant,
+    };
+
+    if (!changedAlarm.enabled) {
+      const inactiveReason = storedAlarm.inactiveReason ?? 'disabled';
+      return (await cancelSystemAlarm(runtime, storedAlarm))
+        ? {
+            alarm: toInactiveAlarm(changedAlarm, inactiveReason),
+            failReason: null,
+          }
+        : { alarm: storedAlarm, failReason: 'scheduler_error' };
+    }
+
+    const { alarm, failReason } = await submitAlarm(runtime, changedAlarm);
+    if (!failReason) return { alarm, failReason };
+
+    const hasFailedBefore = storedAlarm.status === 'failed';
+    return {
+      alarm: hasFailedBefore
+        ? toFailedAlarm(storedAlarm, failReason)
+        : storedAlarm,
+      failReason,
+    };
+  });
+}

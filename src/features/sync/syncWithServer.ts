@@ -1,0 +1,33 @@
+import { reconcileAlarms } from '~/features/alarms/reconcileAlarms';
+import { fetchConnections } from '~/features/connections/connectionList';
+import { sendAlarmSnapshot } from '~/features/sync/alarmSnapshot';
+import { executeServerCall } from '~/features/sync/callServer';
+import { confirmCommands, pullCommands } from '~/features/sync/commandSync';
+import { sendDeviceUpdate } from '~/features/sync/deviceUpdate';
+import { isServerUnavailable } from '~/services/api/errors';
+import type { Runtime } from '~/state/runtime';
+
+async function exchangeState(runtime: Runtime): Promise<void> {
+  try {
+    await executeServerCall(runtime, async (deviceSecret) => {
+      await pullCommands(runtime, deviceSecret);
+      await confirmCommands(runtime, deviceSecret);
+      await sendAlarmSnapshot(runtime, deviceSecret);
+      await sendDeviceUpdate(runtime, deviceSecret);
+      await fetchConnections(runtime, deviceSecret);
+    });
+  } catch (error) {
+    runtime.syncStore.setState({ serverStatus: 'unreachable' });
+    if (!isServerUnavailable(error))
+      runtime.services.crashReporter.reportError(error);
+  }
+}
+
+/**
+ * Reconciles the alarms, which needs no network, and then exchanges state with
+ * the server. A call during a sync queues one more. Never rejects.
+ */
+export async function syncWithServer(runtime: Runtime): Promise<void> {
+  await reconcileAlarms(runtime);
+  await runtime.serverQueue.runCoalesced('sync', () => exchangeState(runtime));
+}
