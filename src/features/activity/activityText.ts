@@ -1,0 +1,57 @@
+import type { ActivityAction, ActivityEvent } from '~/domain/activity';
+import { formatTime } from '~/domain/timeFormat';
+import {
+  CANCEL_FAILURE_TEXT,
+  FAIL_REASON_TEXT,
+} from '~/features/alarms/failReasonText';
+
+const VERBS: Record<ActivityAction, string> = {
+  create: 'set',
+  update: 'changed',
+  enable: 'turned on',
+  disable: 'turned off',
+  cancel: 'cancelled',
+  restore: 'restored',
+};
+
+function getVerb({ action, actor }: ActivityEvent): string {
+  // The user's button is labelled Delete, and the assistant's tool is cancel_alarm.
+  return actor === 'user' && action === 'cancel' ? 'deleted' : VERBS[action];
+}
+
+/** Returns a one-line summary, such as `Claude set “Train to work”`. */
+export function describeActivityEvent(
+  event: ActivityEvent,
+  is24Hour: boolean,
+): string {
+  const { action, actor, assistantName, failReason, settings } = event;
+  const time = formatTime(settings, is24Hour);
+  const quotedLabel = settings.label && `“${settings.label}”`;
+
+  if (actor === 'system') {
+    const outcome =
+      failReason === 'ring_time_in_past' ? 'was missed' : "couldn't stay set";
+    return `${quotedLabel || `The ${time} alarm`} ${outcome}`;
+  }
+  if (failReason) {
+    const owner = assistantName ? `${assistantName}'s` : 'Your';
+    return `${owner} ${quotedLabel || time} alarm wasn't ${getVerb(event)}`;
+  }
+  const unlabelledAlarm =
+    action === 'create' ? `an alarm for ${time}` : `the ${time} alarm`;
+  return `${assistantName ?? 'You'} ${getVerb(event)} ${quotedLabel || unlabelledAlarm}`;
+}
+
+/** Returns null if the event's action succeeded. */
+export function describeActivityFailure({
+  action,
+  actor,
+  failReason,
+}: ActivityEvent): string | null {
+  const isFailedRemoval =
+    actor !== 'system' &&
+    failReason === 'scheduler_error' &&
+    (action === 'cancel' || action === 'disable');
+  if (isFailedRemoval) return CANCEL_FAILURE_TEXT;
+  return failReason && FAIL_REASON_TEXT[failReason];
+}
