@@ -1,0 +1,74 @@
+"""Connection pools and the only commit and rollback in the server."""
+
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from datetime import datetime
+from typing import Any, ClassVar, Literal
+
+from flask import Flask, current_app
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Executable,
+    MetaData,
+    Row,
+    Text,
+    create_engine,
+    make_url,
+)
+from sqlalchemy.orm import DeclarativeBase, Session
+
+from bellwren.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {datetime: DateTime(timezone=True), str: Text, Literal: Text}
+
+
+def create_database_engine(settings: DatabaseSettings, **options: Any) -> Engine:
+    return create_engine(
+        make_url(settings.database_url).set(drivername="postgresql+psycopg"),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Statement parameters include labels and code words, which must not reach logs.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        **options,
+    )
+
+
+def init_app(app: Flask, settings: DatabaseSettings) -> None:
+    app.extensions["transaction_engine"] = create_database_engine(settings)
+    app.extensions["autocommit_engine"] = create_database_engine(
+        settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+    )
+
+
+@contextmanager
+def begin_transaction() -> Iterator[Session]:
+    """Commit on exit or roll back on an exception, then release the database connection.
+
+    Loaded objects stay readable afterwards. Nested calls can exhaust the pool, so pass the
+    session to helpers instead.
+    """
+    engine: Engine = current_app.extensions["transaction_engine"]
+    with Session(engine, expire_on_commit=False) as session, session.begin():
+        yield session
+
+
+def fetch_rows(statement: Executable, **parameters: object) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Run one SELECT without the BEGIN and COMMIT round trips of a transaction."""
+    engine: Engine = current_app.extensions["autocommit_engine"]
+    with engine.connect() as connection:
+        return connection.execute(statement, parameters).all()

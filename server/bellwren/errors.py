@@ -1,0 +1,68 @@
+"""Typed errors, and the handlers that render every error as `{code, message}`."""
+
+import logging
+from http import HTTPStatus
+from typing import ClassVar
+
+from apiflask import APIFlask, HTTPError
+from flask.typing import ResponseReturnValue
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+
+logger = logging.getLogger(__name__)
+
+
+class ApiError(HTTPError):
+    code: ClassVar[str]
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message=message)
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+    code = "not_found"
+
+
+class ConflictError(ApiError):
+    status_code = 409
+    code = "conflict"
+
+
+ERROR_CODES_BY_STATUS = {
+    400: "invalid_request",
+    413: "body_too_large",
+    422: "invalid_request",
+    429: "rate_limited",
+}
+
+
+def get_error_code(error: HTTPError) -> str:
+    if isinstance(error, ApiError):
+        return error.code
+    return ERROR_CODES_BY_STATUS.get(error.status_code, HTTPStatus(error.status_code).name.lower())
+
+
+def get_error_message(error: HTTPError) -> str:
+    if isinstance(error.detail, dict) and "json" in error.detail:
+        field_path, messages = next(iter(error.detail["json"].items()))
+        return f"{field_path}: {messages[0]}"
+    return str(error.message)
+
+
+def render_http_error(error: HTTPError) -> ResponseReturnValue:
+    body = {"code": get_error_code(error), "message": get_error_message(error)}
+    return body, error.status_code, error.headers
+
+
+def render_database_error(error: OperationalError | PoolTimeoutError) -> ResponseReturnValue:
+    logger.warning("Database unavailable: %s", error)
+    return render_http_error(
+        HTTPError(503, "The database is unavailable.", headers={"Retry-After": "1"})
+    )
+
+
+def init_app(app: APIFlask) -> None:
+    app.error_processor(render_http_error)
+    app.register_error_handler(OperationalError, render_database_error)
+    app.register_error_handler(PoolTimeoutError, render_database_error)

@@ -1,0 +1,5 @@
+"""Celery entry point."""
+
+from bellwren.app import create_app
+
+celery = create_app().extensions["celery"]

@@ -1,0 +1,99 @@
+"""Each run has its own migrated database and Redis key prefix, so runs can overlap."""
+
+import os
+from pathlib import Path
+from uuid import uuid4
+
+import pytest
+from alembic import command as alembic_command
+from alembic.config import Config
+from redis import Redis
+from sqlalchemy import make_url, text
+
+from bellwren.app import create_app
+from bellwren.database import Base, begin_transaction, create_database_engine
+from bellwren.devices.sockets import socketio
+from bellwren.settings import DatabaseSettings, get_settings
+from tests.support.client import IsolatedContextClient
+from tests.support.factories import insert_connection, insert_device
+
+MAINTENANCE_DATABASE_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://127.0.0.1")).set(
+    database="postgres"
+)
+REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379")
+RUN_NAME = f"bellwren_test_{uuid4().hex[:12]}"
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    settings = DatabaseSettings(database_url=MAINTENANCE_DATABASE_URL.render_as_string(False))
+    engine = create_database_engine(settings, isolation_level="AUTOCOMMIT")
+    with engine.connect() as connection:
+        connection.execute(text(f"CREATE DATABASE {RUN_NAME} ENCODING 'UTF8' TEMPLATE template0"))
+        connection.execute(text(f"ALTER DATABASE {RUN_NAME} SET synchronous_commit = off"))
+        yield MAINTENANCE_DATABASE_URL.set(database=RUN_NAME).render_as_string(False)
+        connection.execute(text(f"DROP DATABASE {RUN_NAME} WITH (FORCE)"))
+    engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def app(database_url):
+    os.environ.update(
+        DATABASE_URL=database_url,
+        REDIS_URL=REDIS_URL,
+        REDIS_KEY_PREFIX=RUN_NAME,
+        PUBLIC_URL="https://bellwren.test",
+        SECRET_KEY=uuid4().hex * 2,
+        CONFIRMATION_TIMEOUT_SECONDS="0",
+    )
+    alembic_command.upgrade(Config(toml_file=Path(__file__).parents[1] / "pyproject.toml"), "head")
+    app = create_app()
+    Base.metadata.create_all(app.extensions["transaction_engine"])
+    app.config.update(TESTING=True, SERVER_NAME="bellwren.test", PREFERRED_URL_SCHEME="https")
+    app.test_client_class = IsolatedContextClient
+    return app
+
+
+@pytest.fixture(autouse=True)
+def app_context(app):
+    """Run each test in an application context, and delete its rows and Redis keys afterwards."""
+    with app.app_context():
+        yield
+        with begin_transaction() as session:
+            for table in reversed(Base.metadata.sorted_tables):
+                session.execute(table.delete())
+    with Redis.from_url(REDIS_URL) as redis:
+        for key in redis.scan_iter(f"*{RUN_NAME}*", count=10_000):
+            redis.delete(key)
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def override_settings(monkeypatch):
+    def set_values(**values):
+        for name, value in values.items():
+            monkeypatch.setattr(get_settings(), name, value)
+
+    return set_values
+
+
+@pytest.fixture
+def emitted_events(monkeypatch):
+    """The `(event, device id as a string)` pairs sent to device sockets."""
+    events = []
+    monkeypatch.setattr(socketio, "emit", lambda event, to: events.append((event, to)))
+    return events
+
+
+@pytest.fixture
+def device():
+    return insert_device()
+
+
+@pytest.fixture
+def connection(device):
+    return insert_connection(device)
