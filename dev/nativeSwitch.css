@@ -1,0 +1,22 @@
+/* react-native-web draws a small switch with a fixed teal thumb. These rules give it the iOS metrics. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > div:first-child {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  width: 27px !important;
+  height: 27px !important;
+  margin-left: 2px !important;
+  background-color: white !important;
+  box-shadow: 0 1px 3px rgb(0 0 0 / 25%) !important;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  margin-left: -29px !important;
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '~/components/AppText';
+import { Icon } from '~/components/Icon';
+import { TextButton } from '~/components/TextButton';
+import type { ToastContent } from '~/components/toast/showToast';
+import { createThemedStyles, radius, spacing } from '~/theme';
+
+const TYPE_ICONS = {
+  success: { name: 'checkmark-circle', color: 'inverseAccent' },
+  error: { name: 'alert-circle', color: 'inverseError' },
+  info: { name: 'information-circle', color: 'onInverseSurface' },
+} as const;
+
+type Props = ToastContent & { onDismiss: () => void };
+
+export function ToastCard({
+  message,
+  type = 'success',
+  action,
+  onDismiss,
+}: Props): ReactElement {
+  const styles = useStyles();
+
+  function handleActionPress(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <View style={styles.card}>
+      <Icon {...TYPE_ICONS[type]} />
+      <AppText variant="label" color="onInverseSurface" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="inverseAccent"
+          onPress={handleActionPress}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    minHeight: 56,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+}));
