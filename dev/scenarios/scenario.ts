@@ -1,0 +1,48 @@
+import type { InitialState } from '@react-navigation/native';
+
+import type { Runtime } from '~/state/runtime';
+import type { FakeServices } from '~dev/fakes/fakeServices';
+import type { PreviewDialog } from '~dev/preview/previewDialog';
+
+export type ScenarioRuntime = Omit<Runtime, 'services'> & {
+  services: Omit<FakeServices, 'dialog'> & { dialog: PreviewDialog };
+};
+
+/** Selects the last visible element with this accessibility label or text. */
+export type StepTarget = string | RegExp;
+
+export type InteractionStep =
+  | { tap: StepTarget }
+  | { type: string; into: StepTarget }
+  | { swipeLeft: StepTarget }
+  | { scrollTo: StepTarget }
+  | { waitFor: StepTarget }
+  | { waitMs: number };
+
+/** Changes the fakes while the app is rendered. */
+export type CallbackStep = { run: (runtime: ScenarioRuntime) => unknown };
+
+/** One state of one screen. */
+export type Scenario = {
+  /** Unique, in the form `screen-state`. */
+  name: string;
+  /** Runs before the first render, on an onboarded and registered device. */
+  arrange?: (runtime: ScenarioRuntime) => unknown;
+  /** The navigation stack, bottom first. Defaults to the app's initial route. */
+  routes?: InitialState['routes'];
+  /** Performed by the screenshot runner after the first render. */
+  steps?: (InteractionStep | CallbackStep)[];
+  /** Matches the console errors that the scenario causes on purpose. */
+  expectedError?: RegExp;
+};
+
+/** What the page exposes to the screenshot runner. */
+export type ScenarioBridge = Pick<Scenario, 'expectedError'> & {
+  /** A callback cannot be serialized, so its step carries the index for `runCallback`. */
+  steps: (InteractionStep | { callbackIndex: number })[];
+  runCallback(index: number): Promise<void>;
+};
+
+declare global {
+  var scenarioBridge: ScenarioBridge;
+}
