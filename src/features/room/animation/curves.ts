@@ -1,4 +1,8 @@
-export function interpolateLinear(from: number, to: number, progress: number): number {
+export function interpolateLinear(
+  from: number,
+  to: number,
+  progress: number,
+): number {
   'worklet';
   return from + (to - from) * progress;
 }
@@ -21,7 +25,12 @@ export function getArc(progress: number): number {
 }
 
 /** Eases from 0 up to 1 after `start` and back to 0 before `end`, each within `rampSeconds`. */
-export function getPulse(seconds: number, start: number, end: number, rampSeconds: number): number {
+export function getPulse(
+  seconds: number,
+  start: number,
+  end: number,
+  rampSeconds: number,
+): number {
   'worklet';
   const rise = getProgress(seconds, start, start + rampSeconds);
   const fall = getProgress(seconds, end, end - rampSeconds);

@@ -1,6 +1,17 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
-import { useFrameCallback, useReducedMotion, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
+import {
+  useFrameCallback,
+  useReducedMotion,
+  useSharedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 export interface AnimationClock {
   /** Unix time in seconds, updated on every frame while `isRunning`. */
@@ -38,7 +49,10 @@ export function useAnimationClock(): AnimationClock {
     seconds.set(Date.now() / 1000);
   }, [seconds]);
   const frameCallback = useFrameCallback(updateSeconds, false);
-  useEffect(() => frameCallback.setActive(isRunning), [frameCallback, isRunning]);
+  useEffect(
+    () => frameCallback.setActive(isRunning),
+    [frameCallback, isRunning],
+  );
 
   return useMemo(() => ({ seconds, isRunning }), [seconds, isRunning]);
 }

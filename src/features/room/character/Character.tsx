@@ -31,7 +31,11 @@ export function Character({ pose, size }: CharacterProps): ReactElement {
   });
 
   return (
-    <View aria-hidden testID={`character-${pose}`} style={{ width: size, height: size }}>
+    <View
+      aria-hidden
+      testID={`character-${pose}`}
+      style={{ width: size, height: size }}
+    >
       <Group scale={size / ARTWORK_SIZE}>
         <Group x={ARTWORK_SIZE / 2} y={GROUND_Y}>
           <CharacterRig frame={frame} />

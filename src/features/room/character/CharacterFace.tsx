@@ -2,9 +2,27 @@ import type { ReactElement } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 
 import { Sprite } from '../drawing/Sprite';
-import { BROWS, CHEEKS, CLOSED_EYES, CONCERNED_BROWS, HAPPY_EYES, LOWER_BEAK, OPEN_EYES, UPPER_BEAK } from './characterArtwork';
+import {
+  BROWS,
+  CHEEKS,
+  CLOSED_EYES,
+  CONCERNED_BROWS,
+  HAPPY_EYES,
+  LOWER_BEAK,
+  OPEN_EYES,
+  UPPER_BEAK,
+} from './characterArtwork';
 import type { CharacterFrame } from './characterFrame';
-import { getBrowsTransform, getClosedEyesTransform, getConcernedBrowsTransform, getFaceTransform, getHappyEyesTransform, getLowerBeakTransform, getOpenEyesTransform, getUpperBeakTransform } from './partTransforms';
+import {
+  getBrowsTransform,
+  getClosedEyesTransform,
+  getConcernedBrowsTransform,
+  getFaceTransform,
+  getHappyEyesTransform,
+  getLowerBeakTransform,
+  getOpenEyesTransform,
+  getUpperBeakTransform,
+} from './partTransforms';
 
 const FACE_PARTS = [
   { artwork: BROWS, getTransform: getBrowsTransform },

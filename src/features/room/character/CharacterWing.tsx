@@ -16,7 +16,11 @@ interface CharacterWingProps {
   children?: ReactNode;
 }
 
-export function CharacterWing({ side, frame, children }: CharacterWingProps): ReactElement {
+export function CharacterWing({
+  side,
+  frame,
+  children,
+}: CharacterWingProps): ReactElement {
   const getWingTransform = (value: CharacterFrame): SpriteTransform => {
     'worklet';
     return side === 'left'
@@ -25,13 +29,21 @@ export function CharacterWing({ side, frame, children }: CharacterWingProps): Re
   };
   const getMalletTransform = (value: CharacterFrame): SpriteTransform => {
     'worklet';
-    const wingAngle = side === 'left' ? value.leftWingAngle : value.rightWingAngle;
-    return { rotation: MALLET_ROTATION_RATIO * wingAngle, opacity: value.malletOpacity };
+    const wingAngle =
+      side === 'left' ? value.leftWingAngle : value.rightWingAngle;
+    return {
+      rotation: MALLET_ROTATION_RATIO * wingAngle,
+      opacity: value.malletOpacity,
+    };
   };
 
   return (
     <Sprite artwork={WING} source={frame} getTransform={getWingTransform}>
-      <Sprite artwork={MALLET} source={frame} getTransform={getMalletTransform} />
+      <Sprite
+        artwork={MALLET}
+        source={frame}
+        getTransform={getMalletTransform}
+      />
       {children}
     </Sprite>
   );

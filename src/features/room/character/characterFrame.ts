@@ -1,4 +1,9 @@
-import { easeInOut, getArc, getSine, interpolateLinear } from '../animation/curves';
+import {
+  easeInOut,
+  getArc,
+  getSine,
+  interpolateLinear,
+} from '../animation/curves';
 
 /** Lengths are in artwork units, angles in degrees, and the other values from 0 to 1. */
 export const NEUTRAL_FRAME = {
@@ -31,7 +36,11 @@ export type CharacterFrame = typeof NEUTRAL_FRAME;
 const TRAVEL_HOP_HEIGHT = 46;
 
 /** Interpolates two frames. If their positions differ, the character hops and flaps between them. */
-export function blendFrames(from: CharacterFrame, to: CharacterFrame, progress: number): CharacterFrame {
+export function blendFrames(
+  from: CharacterFrame,
+  to: CharacterFrame,
+  progress: number,
+): CharacterFrame {
   'worklet';
   if (progress >= 1) {
     return to;

@@ -1,21 +1,33 @@
 import { getArc, getProgress, getPulse, getSine } from '../animation/curves';
 import { NEUTRAL_FRAME, type CharacterFrame } from './characterFrame';
 
-export type CharacterPose = 'idle' | 'waving' | 'sleeping' | 'listening' | 'celebrating' | 'concerned' | 'lookingUp';
+export type CharacterPose =
+  | 'idle'
+  | 'waving'
+  | 'sleeping'
+  | 'listening'
+  | 'celebrating'
+  | 'concerned'
+  | 'lookingUp';
 
 // The periods are unrelated, so breathing, blinking and tail flicks do not visibly repeat together.
 function getAwakeFrame(seconds: number): CharacterFrame {
   'worklet';
   const breath = getSine(seconds, 3.1);
   const flickSeconds = seconds % 5.9;
-  const flick = getPulse(flickSeconds, 2, 2.2, 0.1) + 0.7 * getPulse(flickSeconds, 2.24, 2.48, 0.12);
+  const flick =
+    getPulse(flickSeconds, 2, 2.2, 0.1) +
+    0.7 * getPulse(flickSeconds, 2.24, 2.48, 0.12);
   return {
     ...NEUTRAL_FRAME,
     stretch: 0.016 * breath,
     leftWingAngle: 7 + 2 * breath,
     rightWingAngle: 7 + 2 * breath,
     tailAngle: 2 * breath - 16 * flick,
-    blink: Math.max(getPulse(seconds % 4.3, 2.7, 2.9, 0.09), getPulse(seconds % 12.9, 7.3, 7.5, 0.09)),
+    blink: Math.max(
+      getPulse(seconds % 4.3, 2.7, 2.9, 0.09),
+      getPulse(seconds % 12.9, 7.3, 7.5, 0.09),
+    ),
   };
 }
 
@@ -23,10 +35,14 @@ function getIdleFrame(seconds: number): CharacterFrame {
   'worklet';
   const frame = getAwakeFrame(seconds);
   const glanceSeconds = seconds % 14.3;
-  const glance = getPulse(glanceSeconds, 3.2, 5, 0.22) - getPulse(glanceSeconds, 9.4, 11, 0.22);
+  const glance =
+    getPulse(glanceSeconds, 3.2, 5, 0.22) -
+    getPulse(glanceSeconds, 9.4, 11, 0.22);
   const hopSeconds = seconds % 11.3;
   const hop = getArc(getProgress(hopSeconds, 6.2, 6.58));
-  const crouch = getPulse(hopSeconds, 5.96, 6.26, 0.15) + getPulse(hopSeconds, 6.54, 6.8, 0.13);
+  const crouch =
+    getPulse(hopSeconds, 5.96, 6.26, 0.15) +
+    getPulse(hopSeconds, 6.54, 6.8, 0.13);
   return {
     ...frame,
     gazeX: 5 * glance,
@@ -80,7 +96,8 @@ function getListeningFrame(seconds: number): CharacterFrame {
 function getCelebratingFrame(seconds: number): CharacterFrame {
   'worklet';
   const cycleSeconds = seconds % 3.2;
-  const swing = getPulse(cycleSeconds, 0.2, 1.9, 0.3) * getSine(cycleSeconds, 0.5);
+  const swing =
+    getPulse(cycleSeconds, 0.2, 1.9, 0.3) * getSine(cycleSeconds, 0.5);
   return {
     ...getAwakeFrame(seconds),
     happiness: 1,
@@ -110,7 +127,8 @@ function getConcernedFrame(seconds: number): CharacterFrame {
 
 function getLookingUpFrame(seconds: number): CharacterFrame {
   'worklet';
-  const flapAngle = 34 + 26 * getPulse(seconds, 0.5, 1.2, 0.15) * getSine(seconds, 0.2);
+  const flapAngle =
+    34 + 26 * getPulse(seconds, 0.5, 1.2, 0.15) * getSine(seconds, 0.2);
   return {
     ...getAwakeFrame(seconds),
     stretch: 0.06,
@@ -122,7 +140,10 @@ function getLookingUpFrame(seconds: number): CharacterFrame {
   };
 }
 
-export function getPoseFrame(pose: CharacterPose, seconds: number): CharacterFrame {
+export function getPoseFrame(
+  pose: CharacterPose,
+  seconds: number,
+): CharacterFrame {
   'worklet';
   switch (pose) {
     case 'idle':

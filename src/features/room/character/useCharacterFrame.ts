@@ -1,4 +1,8 @@
-import { useAnimatedReaction, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useSharedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 import { getProgress } from '../animation/curves';
 import type { AnimationClock } from '../animation/useAnimationClock';

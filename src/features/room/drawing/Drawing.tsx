@@ -15,10 +15,21 @@ export function Drawing({ artwork, children }: DrawingProps): ReactElement {
   const { x, y, width, height } = artwork.bounds;
   return (
     <View style={[useBoundsStyle(artwork.bounds), styles.drawing]}>
-      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`} preserveAspectRatio="none">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`${x} ${y} ${width} ${height}`}
+        preserveAspectRatio="none"
+      >
         {children}
         {artwork.shapes.map((shape, index) => (
-          <Path key={index} fill="none" strokeLinecap="round" strokeLinejoin="round" {...shape} />
+          <Path
+            key={index}
+            fill="none"
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            {...shape}
+          />
         ))}
       </Svg>
     </View>

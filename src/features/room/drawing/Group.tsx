@@ -1,10 +1,20 @@
-import { useContext, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useContext,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 
 import type { Placement } from './artwork';
 import { CoordinateSystemContext } from './coordinateSystem';
 
 /** Offsets and scales its children through layout, so they rasterize at their final size. */
-export function Group({ x = 0, y = 0, scale = 1, children }: PropsWithChildren<Partial<Placement>>): ReactElement {
+export function Group({
+  x = 0,
+  y = 0,
+  scale = 1,
+  children,
+}: PropsWithChildren<Partial<Placement>>): ReactElement {
   const parent = useContext(CoordinateSystemContext);
   const placement = useMemo(
     () => ({
@@ -14,5 +24,9 @@ export function Group({ x = 0, y = 0, scale = 1, children }: PropsWithChildren<P
     }),
     [parent, x, y, scale],
   );
-  return <CoordinateSystemContext value={placement}>{children}</CoordinateSystemContext>;
+  return (
+    <CoordinateSystemContext value={placement}>
+      {children}
+    </CoordinateSystemContext>
+  );
 }

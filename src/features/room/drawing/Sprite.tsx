@@ -1,6 +1,9 @@
 import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 import type { Artwork } from './artwork';
 import { CoordinateSystemContext, useBoundsStyle } from './coordinateSystem';
@@ -26,7 +29,12 @@ interface SpriteProps<Value> {
 }
 
 /** Animates a view around a static SVG, because native SVG repaints on every prop change. */
-export function Sprite<Value>({ artwork, source, getTransform, children }: SpriteProps<Value>): ReactElement {
+export function Sprite<Value>({
+  artwork,
+  source,
+  getTransform,
+  children,
+}: SpriteProps<Value>): ReactElement {
   const { bounds, pivot = { x: 0, y: 0 } } = artwork;
   const { scale } = useContext(CoordinateSystemContext);
   const origin = useMemo(
@@ -38,7 +46,14 @@ export function Sprite<Value>({ artwork, source, getTransform, children }: Sprit
   const pivotY = pivot.y - bounds.y - bounds.height / 2;
 
   const animatedStyle = useAnimatedStyle(() => {
-    const { x = 0, y = 0, rotation = 0, scaleX = 1, scaleY = 1, opacity = 1 } = getTransform(source.get());
+    const {
+      x = 0,
+      y = 0,
+      rotation = 0,
+      scaleX = 1,
+      scaleY = 1,
+      opacity = 1,
+    } = getTransform(source.get());
     return {
       opacity,
       transform: [
@@ -54,7 +69,9 @@ export function Sprite<Value>({ artwork, source, getTransform, children }: Sprit
   });
 
   return (
-    <Animated.View style={[useBoundsStyle(bounds), styles.sprite, animatedStyle]}>
+    <Animated.View
+      style={[useBoundsStyle(bounds), styles.sprite, animatedStyle]}
+    >
       <CoordinateSystemContext value={origin}>
         {artwork.shapes.length > 0 && <Drawing artwork={artwork} />}
         {children}

@@ -33,12 +33,23 @@ export interface Artwork {
   shapes: Shape[];
 }
 
-export function createEllipsePath(x: number, y: number, radiusX: number, radiusY = radiusX): string {
+export function createEllipsePath(
+  x: number,
+  y: number,
+  radiusX: number,
+  radiusY = radiusX,
+): string {
   const arc = `a${radiusX} ${radiusY} 0 1 0`;
   return `M${x - radiusX} ${y}${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0Z`;
 }
 
-export function createRectPath(x: number, y: number, width: number, height: number, radius = 0): string {
+export function createRectPath(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  radius = 0,
+): string {
   const right = x + width;
   const bottom = y + height;
   if (radius === 0) {

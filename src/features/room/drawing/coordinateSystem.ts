@@ -4,7 +4,11 @@ import type { ViewStyle } from 'react-native';
 import type { Bounds, Placement } from './artwork';
 
 /** Maps artwork units to points in the nearest ancestor view. */
-export const CoordinateSystemContext = createContext<Placement>({ x: 0, y: 0, scale: 1 });
+export const CoordinateSystemContext = createContext<Placement>({
+  x: 0,
+  y: 0,
+  scale: 1,
+});
 
 export function useBoundsStyle(bounds: Bounds): ViewStyle {
   const { x, y, scale } = useContext(CoordinateSystemContext);
