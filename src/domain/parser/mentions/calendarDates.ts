@@ -1,0 +1,181 @@
+import { strict as chrono } from 'chrono-node/en';
+
+import {
+  applyRules,
+  createRule,
+  type Match,
+  type Rule,
+} from '../tokens/patterns';
+import {
+  hasWord,
+  type ParseContext,
+  precedesContentWord,
+  type Span,
+  type Token,
+} from '../tokens/token';
+import { createWordSet, TIME_SUFFIXES } from '../tokens/vocabulary';
+import { type DayMention, getDateAfter, type SingleDay } from './dayMention';
+
+type DateRule = Rule<SingleDay & Partial<Span>>;
+
+const LEAP_CYCLE_YEARS = 4;
+const RANKED_NOUNS = createWordSet(
+  'floor street st avenue ave grade hole level try',
+);
+
+const HOLIDAYS = {
+  'christmas|xmas eve': 'december 24',
+  'christmas|xmas day?': 'december 25',
+  'new year eve': 'december 31',
+  'new year day': 'january 1',
+  'valentines day': 'february 14',
+  halloween: 'october 31',
+};
+
+function parseDate(text: string, now: Date): Date[] {
+  const [result] = chrono.parse(text, now);
+  // chrono-node reads "february 2027" out of the invalid "30 february 2027".
+  return result?.text === text && result.start.isCertain('day')
+    ? [getDateAfter(result.date(), 0)]
+    : [];
+}
+
+/** Returns the occurrences of a date without a year, up to the first one after today. */
+function parseUpcomingDates(
+  formatDate: (year: number) => string,
+  now: Date,
+): Date[] {
+  const dates: Date[] = [];
+  for (
+    let offset = 0;
+    offset <= LEAP_CYCLE_YEARS && !dates.some((date) => date > now);
+    offset += 1
+  ) {
+    dates.push(...parseDate(formatDate(now.getFullYear() + offset), now));
+  }
+  return dates;
+}
+
+const readMonthAndDay: DateRule['read'] = (match, { tokens, now }) => {
+  const month = match.tokens.find(({ tag }) => tag === 'month');
+  const day = match.tokens.find(
+    ({ tag }) => tag === 'number' || tag === 'ordinal',
+  );
+  const next = tokens[match.end];
+  const isHour =
+    hasWord(next, TIME_SUFFIXES) ||
+    (day?.tag === 'number' &&
+      day === match.tokens[0] &&
+      tokens[match.start - 1]?.word === 'at');
+  if (!month || !day || day.value > 99 || isHour) return null;
+
+  const formatDate = (year: number): string =>
+    `${day.value} ${month.word} ${year}`;
+  const hasYear =
+    next?.tag === 'number' && next.value >= 2000 && next.value < 2100;
+  return hasYear
+    ? {
+        type: 'date',
+        candidateDates: parseDate(formatDate(next.value), now),
+        end: match.end + 1,
+      }
+    : { type: 'date', candidateDates: parseUpcomingDates(formatDate, now) };
+};
+
+const readNumericDate: DateRule['read'] = (match, { tokens, now }) => {
+  const parts = (match.tokens[0]?.word ?? '').split(/[-/.]/);
+  if (parts.length === 3)
+    return { type: 'date', candidateDates: parseDate(parts.join('/'), now) };
+
+  const [first = 0, second = 0] = parts.map(Number);
+  const isFraction =
+    first < second &&
+    second <= 4 &&
+    tokens[match.start - 1]?.word !== 'on' &&
+    (precedesContentWord(tokens, match) ||
+      /^(an?|of|hour|past|to)$/.test(tokens[match.end]?.word ?? ''));
+  if (isFraction) return null;
+  const isAmbiguous = first !== second && first <= 12 && second <= 12;
+  return {
+    type: 'date',
+    candidateDates: parseUpcomingDates(
+      (year) => `${first}/${second}/${year}`,
+      now,
+    ),
+    alternativeDate: isAmbiguous
+      ? parseUpcomingDates((year) => `${second}/${first}/${year}`, now).pop()
+      : undefined,
+  };
+};
+
+function getDayOfMonth(
+  day: number,
+  monthOffsets: number[],
+  now: Date,
+): SingleDay {
+  const candidateDates = monthOffsets
+    .map((offset) => new Date(now.getFullYear(), now.getMonth() + offset, day))
+    .filter((date) => date.getDate() === day);
+  return { type: 'date', candidateDates };
+}
+
+/** Reads "on the 5th", but not "the 2nd dose" or "on the 5th floor". */
+const readDayOfMonth: DateRule['read'] = (match, { tokens, now }) => {
+  const next = tokens[match.end];
+  const previous = tokens[match.start - 1];
+  const isIntroduced = previous?.word === 'on' || previous?.tag === 'weekday';
+  const modifiesNoun =
+    precedesContentWord(tokens, match) ||
+    /^(alarm|1|time|day|reminder)$/.test(next?.word ?? '');
+  const isAdverb =
+    match.tokens.length === 1 && !/\d/.test(match.tokens[0]?.text ?? '');
+  if (isAdverb || hasWord(next, RANKED_NOUNS) || hasWord(next, TIME_SUFFIXES))
+    return null;
+  return modifiesNoun && !isIntroduced
+    ? null
+    : getDayOfMonth(match.values[0] ?? 0, [0, 1, 2], now);
+};
+
+/** True for "Christmas shopping" and "gifts for Christmas". */
+function isHolidayTopic(tokens: Token[], span: Span): boolean {
+  if (tokens[span.start - 1]?.word === 'on') return false;
+  return (
+    precedesContentWord(tokens, span) ||
+    [1, 2].some((distance) => isContentWord(tokens[span.start - distance]))
+  );
+}
+
+function createHolidayRule([source, monthAndDay]: [string, string]): DateRule {
+  return createRule(source, (match, { tokens, now }) =>
+    isHolidayTopic(tokens, match)
+      ? null
+      : {
+          type: 'date',
+          candidateDates: parseUpcomingDates(
+            (year) => `${monthAndDay} ${year}`,
+            now,
+          ),
+        },
+  );
+}
+
+const DATE_RULES: DateRule[] = [
+  createRule('the? <ordinal> day? of? <month>', readMonthAndDay),
+  createRule('<month> the? <ordinal>|<number>', readMonthAndDay),
+  createRule('the? <number> of? <month>', readMonthAndDay),
+  createRule('<numericDate>', readNumericDate),
+  ...['the? <ordinal> of? next month', 'next month on? the? <ordinal>'].map(
+    (source) =>
+      createRule(source, ({ values: [day = 0] }, { now }) =>
+        getDayOfMonth(day, [1], now),
+      ),
+  ),
+  createRule('the? <ordinal> of the|this month', readDayOfMonth),
+  createRule('the? <ordinal>', readDayOfMonth),
+  createRule('on the <number>', readDayOfMonth),
+  ...Object.entries(HOLIDAYS).map(createHolidayRule),
+];
+
+export function findCalendarDates(context: ParseContext): DayMention[] {
+  return applyRules(context, 'day', DATE_RULES);
+}

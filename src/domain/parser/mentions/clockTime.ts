@@ -1,0 +1,164 @@
+import { compilePatterns, matchAnyPatternAt } from '../tokens/patterns';
+import {
+  hasWord,
+  isContentWord,
+  type Span,
+  startsClause,
+  type Token,
+} from '../tokens/token';
+import { TIME_SUFFIXES } from '../tokens/vocabulary';
+
+export type Meridiem = 'am' | 'pm';
+
+export type ClockTime = Span & {
+  /** As written: not yet combined with `meridiem`, and not validated. */
+  hour: number;
+  minute: number;
+  meridiem: Meridiem | null;
+  hasLeadingZero: boolean;
+  hasMinutes: boolean;
+  /**
+   * `explicit` can only be a time ("7:30", "7pm", "noon"). The others depend on
+   * their context: `pair` ("7 30", "7.30"), `compact` ("730") and `hour` ("7").
+   */
+  format: 'explicit' | 'pair' | 'compact' | 'hour';
+};
+
+type Digits = {
+  hourText: string;
+  minuteText: string;
+  tokenCount: number;
+  format: ClockTime['format'];
+};
+
+const MERIDIEM_BY_WORD = new Map<string | undefined, Meridiem>([
+  ['am', 'am'],
+  ['pm', 'pm'],
+  ['midnight', 'am'],
+  ['noon', 'pm'],
+]);
+
+const SUFFIXES = compilePatterns(
+  'oclock|ish? am|pm oclock?',
+  'oclock? in the am|pm',
+  'oclock|ish|hour',
+);
+const TWELVE_SUFFIXES = [
+  ...compilePatterns('oclock|am|pm? noon|midnight'),
+  ...SUFFIXES,
+];
+
+function isMinuteNumber(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (token?.tag !== 'number' || token.role !== null || token.word.length !== 2)
+    return false;
+  // Dictation writes "seven, thirty", but "at 7, 20 pushups" has a label.
+  return (
+    !startsClause(token) ||
+    (token.value > 12 && !isContentWord(tokens[index + 1]))
+  );
+}
+
+/** Dictation can spell the minutes digit by digit, as in "6 4 5 am". */
+function readSpelledMinutes(tokens: Token[], index: number): string | null {
+  const minuteText = `${tokens[index]?.word}${tokens[index + 1]?.word}`;
+  return /^[0-5]\d$/.test(minuteText) && !startsClause(tokens[index])
+    ? minuteText
+    : null;
+}
+
+function readNumberDigits(
+  tokens: Token[],
+  index: number,
+  word: string,
+): Digits | null {
+  if (word.length > 4) return null;
+  if (word.length > 2) {
+    return {
+      hourText: word.slice(0, -2),
+      minuteText: word.slice(-2),
+      tokenCount: 1,
+      format: 'compact',
+    };
+  }
+  const hasHourSeparator = tokens[index + 1]?.word === 'hour';
+  const minuteIndex = index + (hasHourSeparator ? 2 : 1);
+  if (isMinuteNumber(tokens, minuteIndex)) {
+    return {
+      hourText: word,
+      minuteText: tokens[minuteIndex]?.word ?? '',
+      tokenCount: minuteIndex - index + 1,
+      format: hasHourSeparator ? 'explicit' : 'pair',
+    };
+  }
+  const minuteText = readSpelledMinutes(tokens, index + 1);
+  return minuteText
+    ? { hourText: word, minuteText, tokenCount: 3, format: 'pair' }
+    : { hourText: word, minuteText: '00', tokenCount: 1, format: 'hour' };
+}
+
+function readDigits(tokens: Token[], index: number): Digits | null {
+  const token = tokens[index];
+  if (token?.tag === 'number')
+    return readNumberDigits(tokens, index, token.word);
+  if (token?.tag !== 'clock' && token?.tag !== 'decimal') return null;
+  const [hourText = '', minuteText = ''] = token.word.split(/[:;.]/);
+  // "1:1" and "2.5" are not times, but "7:5 am" is an invalid one.
+  if (minuteText.length < 2 && !hasWord(tokens[index + 1], TIME_SUFFIXES))
+    return null;
+  return {
+    hourText,
+    minuteText,
+    tokenCount: 1,
+    format: token.tag === 'clock' ? 'explicit' : 'pair',
+  };
+}
+
+/** Reads "7", "7:30 pm", "730", "7 30", "19h30" or "noon" from index `start`. */
+export function readClockTime(
+  tokens: Token[],
+  start: number,
+): ClockTime | null {
+  const token = tokens[start];
+  if (token?.role !== null) return null;
+  const isNamedTime = token.word === 'noon' || token.word === 'midnight';
+  const digits: Digits | null = isNamedTime
+    ? { hourText: '12', minuteText: '00', tokenCount: 0, format: 'explicit' }
+    : readDigits(tokens, start);
+  if (!digits) return null;
+
+  const hour = Number(digits.hourText);
+  const digitsEnd = start + digits.tokenCount;
+  const suffix = matchAnyPatternAt(
+    tokens,
+    digitsEnd,
+    hour === 12 ? TWELVE_SUFFIXES : SUFFIXES,
+  );
+  const meridiemToken = suffix?.tokens
+    .filter(({ word }) => MERIDIEM_BY_WORD.has(word))
+    .pop();
+  return {
+    start,
+    end: suffix?.end ?? digitsEnd,
+    hour,
+    minute: digits.minuteText.length === 2 ? Number(digits.minuteText) : NaN,
+    meridiem: MERIDIEM_BY_WORD.get(meridiemToken?.word) ?? null,
+    hasLeadingZero: digits.hourText.startsWith('0'),
+    hasMinutes: digits.format !== 'hour',
+    format: suffix ? 'explicit' : digits.format,
+  };
+}
+
+export function isValidClockTime({
+  hour,
+  minute,
+  meridiem,
+  hasMinutes,
+}: ClockTime): boolean {
+  if (!(minute < 60)) return false;
+  if (hour === 24) return minute === 0 && meridiem === null;
+  // "17:30 pm" is redundant, but "17:30 am", "13pm" and "0 pm" are mistakes.
+  if (hour > 12)
+    return hour < 24 && meridiem !== 'am' && (hasMinutes || !meridiem);
+  return hour > 0 || meridiem !== 'pm';
+}

@@ -1,0 +1,84 @@
+import { compilePatterns, findMatches } from '../tokens/patterns';
+import {
+  hasWord,
+  type ParseContext,
+  setRole,
+  type Span,
+  type Token,
+} from '../tokens/token';
+import { createWordSet } from '../tokens/vocabulary';
+
+const CORRECTION_MARKERS = compilePatterns(
+  'oh? no|nope|wait|sorry|oops|actually|correction',
+  'or? rather|better',
+  'i mean|meant',
+  'make|change that|it to?',
+  'scratch|strike|forget|cancel that',
+  'lets say|do',
+  'hold|hang on',
+  'never mind',
+  'on 2th thought|thoughts',
+);
+
+const PREPOSITIONS = createWordSet(
+  'at on in for the a an this next every just maybe',
+);
+const SCHEDULE_WORDS = createWordSet(`
+  am pm noon midnight half quarter today tomorrow tonight morning afternoon
+  evening night weekday weekend daily`);
+
+function startsScheduleTerm(tokens: Token[], start: number): boolean {
+  const token = tokens.slice(start).find(({ word }) => !PREPOSITIONS.has(word));
+  if (token === undefined) return false;
+  return (
+    token.role === 'correction' ||
+    token.tag !== 'word' ||
+    SCHEDULE_WORDS.has(token.word)
+  );
+}
+
+/** Claims "no wait" and "I mean" where a new time or day follows. */
+export function claimCorrectionMarkers(context: ParseContext): void {
+  // Right to left, so that each marker in "no wait, sorry, 8" sees the next one.
+  for (const match of findMatches(context, CORRECTION_MARKERS).reverse()) {
+    if (startsScheduleTerm(context.tokens, match.end))
+      setRole(context.tokens, match, 'correction');
+  }
+}
+
+export function isCorrectedBy(
+  tokens: Token[],
+  mention: Span,
+  laterMention: Span,
+): boolean {
+  return tokens
+    .slice(mention.end, laterMention.start)
+    .some(({ role }) => role === 'correction');
+}
+
+/** True after "not", "instead of" and "rather than". */
+function isNegated(tokens: Token[], mention: Span): boolean {
+  let index = mention.start - 1;
+  while (hasWord(tokens[index], PREPOSITIONS)) index -= 1;
+  const phrase = `${tokens[index - 1]?.word} ${tokens[index]?.word}`;
+  return (
+    phrase.endsWith(' not') ||
+    phrase === 'instead of' ||
+    phrase === 'rather than'
+  );
+}
+
+/** Removes the mentions that the user negated or replaced with a later one. */
+export function removeRetracted<T extends Span>(
+  tokens: Token[],
+  mentions: T[],
+  replacements: Span[] = mentions,
+): T[] {
+  return mentions.filter(
+    (mention) =>
+      !isNegated(tokens, mention) &&
+      !replacements.some((replacement) =>
+        isCorrectedBy(tokens, mention, replacement),
+      ),
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  compilePatterns,
+  findMatches,
+  matchAnyPatternAt,
+} from '../tokens/patterns';
+import { hasWord, type ParseContext } from '../tokens/token';
+
+export type Intent = {
+  kind: 'wake' | 'leave' | null;
+  /** True for waking from a night's sleep, which suggests the morning. A nap does not. */
+  suggestsMorning: boolean;
+};
+
+const WAKE_PHRASES = compilePatterns(
+  'wake|wakes|waking|woken|woke|awake|awakened',
+  'get|gets|getting|be|im me|us? up',
+  'out of bed',
+);
+
+const NAP_PHRASES = compilePatterns(
+  'nap|naps|napping|naptime|powernap|catnap|siesta',
+);
+
+const LEAVE_PHRASES = compilePatterns(
+  'leave|leaves|leaving|depart|departs|departing|go|going',
+  'head|heading out|off|home|to|over|back',
+  'out of? the door|house',
+  'hit the road',
+);
+
+const LEAVE_EXCEPTIONS = compilePatterns(
+  'go|going off|of|ahead',
+  'going to need|want|have|be|take|nap',
+  'leave me? a|an alarm|reminder|wake',
+);
+
+/** These make a noun of "leave" or "leaves". */
+const NOUN_MODIFIERS = createWordSet(
+  'the rake tea annual sick parental maternity paternity',
+);
+
+export function findIntent(context: ParseContext): Intent {
+  const { tokens } = context;
+  // A quoted label, such as 'nap time', sets the kind too.
+  const unclaimedContext = {
+    ...context,
+    tokens: tokens.map((token) =>
+      token.role ? { ...token, role: null } : token,
+    ),
+  };
+  const [wake] = findMatches(unclaimedContext, WAKE_PHRASES);
+  const [nap] = findMatches(unclaimedContext, NAP_PHRASES);
+  const leave = findMatches(unclaimedContext, LEAVE_PHRASES).find(
+    ({ start }) =>
+      !matchAnyPatternAt(tokens, start, LEAVE_EXCEPTIONS) &&
+      !hasWord(tokens[start - 1], NOUN_MODIFIERS),
+  );
+
+  const suggestsMorning = wake !== undefined && nap === undefined;
+  // The first verb is the purpose: "wake me at 6 to go running".
+  if (nap || (wake && (!leave || wake.start < leave.start)))
+    return { kind: 'wake', suggestsMorning };
+  return { kind: leave ? 'leave' : null, suggestsMorning };
+}

@@ -1,0 +1,133 @@
+import {
+  hasWord,
+  isContentWord,
+  type ParseContext,
+  precedesContentWord,
+  setRole,
+  startsClause,
+  type Token,
+} from '../tokens/token';
+import { ALARM_NOUNS, createWordSet, DETERMINERS } from '../tokens/vocabulary';
+import { type ClockTime, readClockTime } from './clockTime';
+
+export const TIME_PREPOSITIONS = createWordSet(
+  'at by around until before past than',
+);
+export const HEDGES = createWordSet(
+  'like about around exactly maybe say precisely oh',
+);
+
+const IDENTIFIER_NOUNS = createWordSet(`
+  room gate flight bus train route platform terminal chapter page number
+  channel level floor line unit apartment apt suite building episode season
+  step lesson grade year table ext extension dial version part zone pier`);
+
+const DECIMAL_PREFIXES = createWordSet('version v section pay costs room');
+
+const COUNTED_NOUNS = createWordSet(`
+  degrees percent dollars bucks euros pounds people guests pills tablets mg ml
+  kg km k miles mph laps reps steps words pages calories f c`);
+
+const STREET_NOUNS = createWordSet(
+  'street st avenue ave road rd lane boulevard blvd',
+);
+
+/** Nouns that a lone number follows as a time, as in "gym 6". */
+const EVENT_NOUNS = createWordSet(`
+  gym work school breakfast lunch dinner meeting standup dentist doctor yoga
+  bed bedtime meds pickup leave workout appointment`);
+
+function isQuantity(tokens: Token[], time: ClockTime): boolean {
+  const next = tokens[time.end];
+  if (startsClause(next)) return false;
+  const isAddress =
+    isContentWord(next) && hasWord(tokens[time.end + 1], STREET_NOUNS);
+  return (
+    isAddress ||
+    hasWord(next, COUNTED_NOUNS) ||
+    (next?.tag === 'unit' && next.role === null)
+  );
+}
+
+/** True for "set one for 7", "set 1 alarm" and "a one time alarm". */
+function isAlarmCount(tokens: Token[], time: ClockTime): boolean {
+  const previous = tokens[time.start - 1];
+  const next = tokens[time.end];
+  if (
+    time.format !== 'hour' ||
+    previous?.word === 'for' ||
+    previous?.role ||
+    next?.role === 'period'
+  )
+    return false;
+  return (
+    tokens[time.start]?.text.toLowerCase() === 'one' ||
+    (time.hour <= 3 && (next?.word === 'more' || hasWord(next, ALARM_NOUNS)))
+  );
+}
+
+function isUnclaimedNumber(token: Token | undefined): boolean {
+  return token?.tag === 'number' && token.role === null;
+}
+
+/** Decides from its neighbours whether a number without "am", "pm" or a colon is a time. */
+function isTimeInContext(tokens: Token[], time: ClockTime): boolean {
+  let previousIndex = time.start - 1;
+  while (hasWord(tokens[previousIndex], HEDGES)) previousIndex -= 1;
+  const previous = tokens[previousIndex];
+  const next = tokens[time.end];
+
+  if (isQuantity(tokens, time)) return false;
+  if (
+    hasWord(previous, TIME_PREPOSITIONS) ||
+    tokens[time.start - 1]?.word === 'around'
+  )
+    return true;
+  if (isAlarmCount(tokens, time)) return false;
+  if (time.format === 'pair')
+    return time.hour <= 24 && !hasWord(previous, DECIMAL_PREFIXES);
+  if (hasWord(previous, IDENTIFIER_NOUNS)) return false;
+
+  const isAlarmObject = hasWord(
+    tokens[previous?.word === 'for' ? previousIndex - 1 : previousIndex],
+    ALARM_NOUNS,
+  );
+  if (isAlarmObject) return true;
+  if (time.hour > 23 || time.minute > 59) return false;
+  if (time.hasLeadingZero || next?.role === 'period') return true;
+
+  const isRoundCompact = time.format === 'compact' && time.minute % 5 === 0;
+  if (precedesContentWord(tokens, time)) {
+    const isAfterDay = previous?.role === 'day' || previous?.role === 'period';
+    return (
+      isAfterDay ||
+      (isRoundCompact && time.minute > 0 && !isContentWord(previous))
+    );
+  }
+  if (isContentWord(previous)) {
+    return (
+      isRoundCompact || next?.role === 'day' || hasWord(previous, EVENT_NOUNS)
+    );
+  }
+  // "Table for 2" and "oven to 200" attach the number to the label.
+  const isLabelComplement =
+    previous?.role === null &&
+    (isContentWord(tokens[previousIndex - 1]) ||
+      isUnclaimedNumber(tokens[previousIndex - 1]));
+  return (
+    !hasWord(previous, DETERMINERS) &&
+    (!isLabelComplement || /^(up|me|off)$/.test(previous.word))
+  );
+}
+
+export function findNumericTimes({ tokens }: ParseContext): ClockTime[] {
+  const times: ClockTime[] = [];
+  for (let index = 0; index < tokens.length; index += 1) {
+    const time = readClockTime(tokens, index);
+    if (time && (time.format === 'explicit' || isTimeInContext(tokens, time))) {
+      setRole(tokens, time, 'time');
+      times.push(time);
+    }
+  }
+  return times;
+}

@@ -1,0 +1,29 @@
+import { applyRules, createRule, type Rule } from '../tokens/patterns';
+import type { ParseContext } from '../tokens/token';
+import { type DayMention, getDateAfter, type SingleDay } from './dayMention';
+
+function createDayRule(
+  source: string,
+  type: SingleDay['type'],
+  dayOffsets: number[],
+): Rule<SingleDay> {
+  return createRule(source, (_match, { now }) => ({
+    type,
+    candidateDates: dayOffsets.map((offset) => getDateAfter(now, offset)),
+  }));
+}
+
+const RELATIVE_DAY_RULES = [
+  createDayRule('the? day after tomorrow|next', 'date', [2]),
+  createDayRule('overmorrow', 'date', [2]),
+  createDayRule('tomorrow', 'tomorrow', [1]),
+  createDayRule('the? next|following day', 'tomorrow', [1]),
+  // A time that is already past today rolls to the next day.
+  createDayRule('later? today|todays|tonight', 'today', [0, 1]),
+  createDayRule('later? this morning|afternoon|evening|night', 'today', [0, 1]),
+  createDayRule('yesterday', 'date', [-1]),
+];
+
+export function findRelativeDays(context: ParseContext): DayMention[] {
+  return applyRules(context, 'day', RELATIVE_DAY_RULES);
+}

@@ -1,0 +1,78 @@
+import {
+  applyRules,
+  createRule,
+  type Match,
+  type Rule,
+} from '../tokens/patterns';
+import { hasWord, type ParseContext } from '../tokens/token';
+import { createWordSet, MINUTES_PER_HOUR } from '../tokens/vocabulary';
+import { type ClockTime, type Meridiem, readClockTime } from './clockTime';
+
+const RANGE_PREPOSITIONS = createWordSet('from between');
+const COMMON_MINUTES_TO_HOUR = [5, 10, 15, 20, 25];
+const OPPOSITE_MERIDIEM: Record<Meridiem, Meridiem> = { am: 'pm', pm: 'am' };
+
+function addMinutesToHour(time: ClockTime, minutes: number): ClockTime {
+  if (minutes > 0) return { ...time, minute: minutes };
+  const { hour, meridiem, hasLeadingZero } = time;
+  return {
+    ...time,
+    hour: hour === 1 && !hasLeadingZero ? 12 : (hour + 23) % 24,
+    minute: MINUTES_PER_HOUR + minutes,
+    // "Ten to noon" is in the morning.
+    meridiem: hour === 12 && meridiem ? OPPOSITE_MERIDIEM[meridiem] : meridiem,
+  };
+}
+
+/** Creates a rule for a phrase that shifts the whole hour after it by `getMinutes`. */
+function createShiftRule(
+  source: string,
+  getMinutes: (match: Match) => number | null,
+): Rule<ClockTime> {
+  return createRule(source, (match, { tokens }) => {
+    const time = readClockTime(tokens, match.end);
+    const minutes = getMinutes(match);
+    if (!time || time.minute !== 0 || time.hour > 24) return null;
+    if (!minutes || Math.abs(minutes) >= MINUTES_PER_HOUR) return null;
+    const isRange = hasWord(tokens[match.start - 1], RANGE_PREPOSITIONS);
+    if (isRange || tokens[match.end + 1]?.tag === 'unit') return null;
+    return {
+      ...addMinutesToHour(time, minutes),
+      start: match.start,
+      format: 'explicit',
+    };
+  });
+}
+
+/** "Ten to 4" is a time, but "3 to 4" is a range. */
+function getMinutesToHour({
+  tokens,
+  values: [minutes = 0],
+}: Match): number | null {
+  const isSpelledOut = !/\d/.test(tokens[0]?.text ?? '');
+  return isSpelledOut ||
+    minutes > 12 ||
+    COMMON_MINUTES_TO_HOUR.includes(minutes)
+    ? -minutes
+    : null;
+}
+
+const SPOKEN_TIME_RULES = [
+  createShiftRule('half past|after?', () => 30),
+  createShiftRule('a? quarter|1/4 past|after', () => 15),
+  createShiftRule('a? quarter|1/4 to|until|of|before|2', () => -15),
+  createShiftRule(
+    '<number> minute? past|after',
+    ({ values: [minutes = 0] }) => minutes,
+  ),
+  createShiftRule(
+    '<number> minute to|until|of',
+    ({ values: [minutes = 0] }) => -minutes,
+  ),
+  createShiftRule('<number> to|until|of|before', getMinutesToHour),
+];
+
+/** Finds "half past six", "quarter to eight" and "20 minutes past 6". */
+export function findSpokenTimes(context: ParseContext): ClockTime[] {
+  return applyRules(context, 'time', SPOKEN_TIME_RULES);
+}

@@ -1,0 +1,121 @@
+import { WEEKDAYS, WEEKEND_DAYS } from '~/domain/schedule';
+
+import { applyRules, createRule, type Match } from '../tokens/patterns';
+import {
+  hasWord,
+  type ParseContext,
+  precedesContentWord,
+  setRole,
+  type Span,
+  type Token,
+} from '../tokens/token';
+import { createWordSet } from '../tokens/vocabulary';
+
+type WeekdayItem = { days: number[]; isPlural: boolean };
+
+/** One weekday or several, as in "Friday", "Mon-Wed and Sat" or "weekends". */
+export type WeekdayList = WeekdayItem & Span;
+
+const LIST_CONNECTORS = createWordSet('and or on every also plus the');
+
+/** The words around "sun", "sat" and "wed" when they are ordinary words. */
+const HOMONYM_PREFIXES = createWordSet('the some my i get of');
+const HOMONYM_SUFFIXES = createWordSet(`
+  cream screen block lotion salutation salutations hat glasses rise rises sets
+  tan lamp nav prep test exam practice tutor tutoring study scores down`);
+const EVENT_NAME_PREFIXES = createWordSet('black cyber good ash palm easter');
+
+function getDayRange(firstDay: number, lastDay: number): WeekdayItem {
+  const dayCount = ((lastDay - firstDay + 7) % 7) + 1;
+  return {
+    days: Array.from(
+      { length: dayCount },
+      (_, index) => (firstDay + index) % 7,
+    ),
+    isPlural: true,
+  };
+}
+
+export function isPossessive(tokens: Token[], span: Span): boolean {
+  return (
+    /['’]s$/i.test(tokens[span.end - 1]?.text ?? '') &&
+    precedesContentWord(tokens, span)
+  );
+}
+
+function readWeekday(
+  match: Match,
+  { tokens }: ParseContext,
+): WeekdayItem | null {
+  const [token] = match.tokens;
+  const previous = tokens[match.start - 1];
+  if (!token || hasWord(previous, EVENT_NAME_PREFIXES)) return null;
+  const isHomonym =
+    /^(sun|sat|wed)$/i.test(token.text) &&
+    (hasWord(previous, HOMONYM_PREFIXES) ||
+      hasWord(tokens[match.end], HOMONYM_SUFFIXES));
+  if (isHomonym || /^we['’]d$/i.test(token.text)) return null;
+  return {
+    days: [token.value],
+    isPlural: token.word.endsWith('s') && !isPossessive(tokens, match),
+  };
+}
+
+const ITEM_RULES = [
+  createRule(
+    'from? <weekday> to|through|until <weekday>',
+    ({ values: [first = 0, last = 0] }) => getDayRange(first, last),
+  ),
+  createRule(
+    'between <weekday> and <weekday>',
+    ({ values: [first = 0, last = 0] }) => getDayRange(first, last),
+  ),
+  createRule(
+    'from? <weekday> <weekday>',
+    ({ start, end, values: [first = 0, last = 0] }, { tokens }) => {
+      const isHyphenated = (index: number): boolean =>
+        tokens[index - 1]?.tag === 'weekday' &&
+        tokens[index]?.tag === 'weekday' &&
+        tokens[index].separator.includes('-');
+      // "Mon-Wed-Fri" is a list.
+      return isHyphenated(end - 1) && !isHyphenated(start) && !isHyphenated(end)
+        ? getDayRange(first, last)
+        : null;
+    },
+  ),
+  createRule('<weekday>', readWeekday),
+  ...[
+    'weekday|weeknight',
+    'during|throughout the work|working? week',
+    'the? work|working week',
+    'workweek',
+  ].map((source) =>
+    createRule(source, () => ({ days: WEEKDAYS, isPlural: true })),
+  ),
+  createRule('the? weekend day?', () => ({
+    days: WEEKEND_DAYS,
+    isPlural: true,
+  })),
+];
+
+export function findWeekdayLists(context: ParseContext): WeekdayList[] {
+  const { tokens } = context;
+  const lists: WeekdayList[] = [];
+  for (const item of applyRules<WeekdayItem>(context, 'day', ITEM_RULES)) {
+    const list = lists[lists.length - 1];
+    if (
+      list &&
+      tokens
+        .slice(list.end, item.start)
+        .every(({ word }) => LIST_CONNECTORS.has(word))
+    ) {
+      list.days = [...list.days, ...item.days];
+      list.isPlural = true;
+      list.end = item.end;
+      setRole(tokens, list, 'day');
+    } else {
+      lists.push(item);
+    }
+  }
+  return lists;
+}

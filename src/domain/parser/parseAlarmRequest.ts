@@ -1,0 +1,43 @@
+import { getDefaultKind } from '~/domain/alarm';
+
+import { extractLabel } from './label/extractLabel';
+import { findIntent } from './mentions/intent';
+import { findUnsupportedReason } from './mentions/unsupportedRequests';
+import { resolveSchedule } from './resolution/resolveSchedule';
+import { createParseContext } from './tokens/tokenize';
+import type { AlarmProposal, ParseResult } from './types';
+
+export const MAX_REQUEST_LENGTH = 500;
+
+/** Returns the alarm that `text` asks for, or the reason there is none. Reads the local fields of `now`. */
+export function analyzeAlarmRequest(text: string, now: Date): ParseResult {
+  if (text.length > MAX_REQUEST_LENGTH)
+    return { proposal: null, reason: 'too_long' };
+  const context = createParseContext(text, now);
+  const unsupportedReason = findUnsupportedReason(context);
+  if (unsupportedReason) return { proposal: null, reason: unsupportedReason };
+
+  const intent = findIntent(context);
+  const resolution = resolveSchedule(context, intent.suggestsMorning);
+  if (typeof resolution === 'string')
+    return { proposal: null, reason: resolution };
+
+  const { schedule, alternatives, ignoredRepeatBounds } = resolution;
+  const proposal = {
+    ...schedule,
+    kind: intent.kind ?? getDefaultKind(schedule.hour),
+    label: extractLabel(context),
+    isKindExplicit: intent.kind !== null,
+    alternatives,
+    ignoredRepeatBounds,
+  };
+  return { proposal, reason: null };
+}
+
+/** Returns null if `text` has no valid time, or asks for something that one alarm cannot represent. */
+export function parseAlarmRequest(
+  text: string,
+  now: Date,
+): AlarmProposal | null {
+  return analyzeAlarmRequest(text, now).proposal;
+}

@@ -1,0 +1,186 @@
+import type { AlarmSchedule } from '~/domain/alarm';
+
+import type { ClockTime } from '../mentions/clockTime';
+import { getDateAfter, type SingleDay } from '../mentions/dayMention';
+import type { DayPeriod } from '../mentions/dayPeriods';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../tokens/vocabulary';
+import type { AlternativeReading } from '../types';
+import { resolveHour } from './resolveHour';
+import type { Repeat } from './selectRepeat';
+
+export type ScheduleRequest = {
+  time: ClockTime;
+  period: DayPeriod | null;
+  suggestsMorning: boolean;
+  offsetMinutes: number;
+  day: SingleDay;
+  repeat: Repeat | null;
+};
+
+export type Readings = {
+  schedule: AlarmSchedule;
+  alternatives: AlternativeReading[];
+};
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+const NOON = 12;
+/** Until this hour, "tomorrow" can mean the coming morning. */
+const LATE_NIGHT_END_HOUR = 4;
+const NIGHT_END_HOUR = 6;
+
+function toOneOffSchedule(ringTime: Date): AlarmSchedule {
+  const date = [
+    ringTime.getFullYear(),
+    ringTime.getMonth() + 1,
+    ringTime.getDate(),
+  ]
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-');
+  return {
+    hour: ringTime.getHours(),
+    minute: ringTime.getMinutes(),
+    date,
+    repeatDays: [],
+  };
+}
+
+function getRingTime(date: Date, minuteOfDay: number): Date {
+  return new Date(
+    date.getFullYear(),
+    date.getMonth(),
+    date.getDate(),
+    0,
+    minuteOfDay,
+  );
+}
+
+/** Counts from the start of the named day, so it can be negative or exceed a day. */
+function getMinuteOfDay(
+  { time, period, offsetMinutes, day, repeat }: ScheduleRequest,
+  hour: number,
+): number {
+  // "Friday night at 1" is early on Saturday.
+  const isAfterMidnight =
+    period === 'night' &&
+    hour < NIGHT_END_HOUR &&
+    (repeat !== null || day.type !== 'today');
+  return (
+    hour * MINUTES_PER_HOUR +
+    time.minute +
+    offsetMinutes +
+    (isAfterMidnight ? MINUTES_PER_DAY : 0)
+  );
+}
+
+function buildRepeatingSchedule(
+  days: number[],
+  minuteOfDay: number,
+): AlarmSchedule {
+  const dayShift = Math.floor(minuteOfDay / MINUTES_PER_DAY);
+  const minutes = minuteOfDay - dayShift * MINUTES_PER_DAY;
+  return {
+    hour: Math.floor(minutes / MINUTES_PER_HOUR),
+    minute: minutes % MINUTES_PER_HOUR,
+    date: null,
+    repeatDays: days.map((day) => (((day + dayShift) % 7) + 7) % 7).sort(),
+  };
+}
+
+/** Returns the future ring time at `hour`, followed by its other reading if the day is ambiguous. */
+function getRingTimes(
+  request: ScheduleRequest,
+  hour: number,
+  now: Date,
+): Date[] {
+  const { type, candidateDates, alternativeDate } = request.day;
+  const getFutureTimes = (dates: Date[]): Date[] =>
+    dates
+      .map((date) => getRingTime(date, getMinuteOfDay(request, hour)))
+      .filter((ringTime) => ringTime > now);
+
+  const mayMeanThisMorning =
+    type === 'tomorrow' &&
+    now.getHours() < LATE_NIGHT_END_HOUR &&
+    hour < NOON &&
+    request.period !== 'night';
+  if (mayMeanThisMorning)
+    return getFutureTimes([getDateAfter(now, 0), ...candidateDates]);
+  const [ringTime] = getFutureTimes(candidateDates);
+  return ringTime
+    ? [ringTime, ...getFutureTimes(alternativeDate ? [alternativeDate] : [])]
+    : [];
+}
+
+/** Returns the schedule at `hour`, followed by its other reading if the day is ambiguous. */
+function buildSchedules(
+  request: ScheduleRequest,
+  hour: number,
+  now: Date,
+): AlarmSchedule[] {
+  const { repeat } = request;
+  if (repeat?.days)
+    return [buildRepeatingSchedule(repeat.days, getMinuteOfDay(request, hour))];
+  return getRingTimes(request, hour, now).map((ringTime) =>
+    repeat
+      ? {
+          ...toOneOffSchedule(ringTime),
+          date: null,
+          repeatDays: [ringTime.getDay()],
+        }
+      : toOneOffSchedule(ringTime),
+  );
+}
+
+/** Returns null if the requested time is in the past. */
+export function buildClockReadings(
+  request: ScheduleRequest,
+  now: Date,
+): Readings | null {
+  const { time, period, suggestsMorning, day, repeat } = request;
+  const today = getDateAfter(now, 0).getTime();
+  const isToday =
+    day.type !== 'weekday' &&
+    day.candidateDates.some((date) => date.getTime() === today);
+  const { hours, isAssumed } = resolveHour(time, {
+    period,
+    suggestsMorning,
+    hasFutureDay: repeat !== null || !isToday,
+  });
+  const getFirstInstant = (hour: number): number =>
+    getRingTimes(request, hour, now)[0]?.getTime() ?? Number.MAX_VALUE;
+  const [hour = 0] = hours.sort(
+    (first, second) => getFirstInstant(first) - getFirstInstant(second),
+  );
+
+  const [schedule, otherDaySchedule] = buildSchedules(request, hour, now);
+  if (!schedule) return null;
+  const [otherMeridiemSchedule] = isAssumed
+    ? buildSchedules(request, (hour + NOON) % 24, now)
+    : [];
+  const alternatives: AlternativeReading[] = [];
+  if (otherMeridiemSchedule)
+    alternatives.push({ field: 'meridiem', schedule: otherMeridiemSchedule });
+  if (otherDaySchedule && !repeat)
+    alternatives.push({ field: 'day', schedule: otherDaySchedule });
+  return { schedule, alternatives };
+}
+
+/** Rounds up to a whole minute, so the alarm never rings early. Returns null for a past time. */
+export function buildDelayReadings(
+  delayMinutes: number,
+  now: Date,
+): Readings | null {
+  const instant =
+    now.getTime() + Math.round(delayMinutes * MILLISECONDS_PER_MINUTE);
+  const ringTime = new Date(
+    Math.ceil(instant / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE,
+  );
+  // A repeated daylight saving time rings at its first instant, which may have passed.
+  const firstInstant = getRingTime(
+    ringTime,
+    ringTime.getHours() * MINUTES_PER_HOUR + ringTime.getMinutes(),
+  );
+  return firstInstant > now
+    ? { schedule: toOneOffSchedule(ringTime), alternatives: [] }
+    : null;
+}

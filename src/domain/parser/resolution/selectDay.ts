@@ -1,0 +1,141 @@
+import { removeRetracted } from '../mentions/corrections';
+import {
+  type DayMention,
+  getDateAfter,
+  type SingleDay,
+} from '../mentions/dayMention';
+import type { Mentions } from '../mentions/findMentions';
+import type { WeekdayList } from '../mentions/weekdayLists';
+import { compilePatterns, matchAnyPatternAt } from '../tokens/patterns';
+import {
+  getTokensBetween,
+  hasWord,
+  isContentWord,
+  type ParseContext,
+  setRole,
+  sortByStart,
+  type Span,
+  type Token,
+} from '../tokens/token';
+import { createWordSet } from '../tokens/vocabulary';
+import { countContentWordsBetween } from './labelDays';
+
+const WEEKDAY_MODIFIERS = createWordSet(
+  'this next coming upcoming following last the',
+);
+const FOLLOWING_WEEK_SUFFIXES = compilePatterns('after next', 'week');
+
+/** In "Friday, July 20" the date decides. */
+const PRECEDENCE: SingleDay['type'][] = [
+  'date',
+  'tomorrow',
+  'today',
+  'weekday',
+];
+
+/** Monday is 0 and Sunday is 6. */
+function getIndexInWeek(weekday: number): number {
+  return (weekday + 6) % 7;
+}
+
+function readWeekday(
+  { tokens, now }: ParseContext,
+  list: WeekdayList,
+  isInNextWeek: boolean,
+): DayMention {
+  let start = list.start;
+  while (
+    tokens[start - 1]?.role !== 'label' &&
+    hasWord(tokens[start - 1], WEEKDAY_MODIFIERS)
+  )
+    start -= 1;
+  const modifiers = tokens.slice(start, list.start).map(({ word }) => word);
+  const suffix = matchAnyPatternAt(tokens, list.end, FOLLOWING_WEEK_SUFFIXES);
+  const createMention = (...dayOffsets: number[]): DayMention => ({
+    type: 'weekday',
+    start,
+    end: suffix?.end ?? list.end,
+    candidateDates: dayOffsets.map((offset) => getDateAfter(now, offset)),
+  });
+
+  const [weekday = 0] = list.days;
+  const dayOffset = (weekday - now.getDay() + 7) % 7;
+  const futureOffset = dayOffset || 7;
+  if (isInNextWeek)
+    return createMention(
+      7 + getIndexInWeek(weekday) - getIndexInWeek(now.getDay()),
+    );
+  if (suffix) return createMention(futureOffset + 7);
+  if (modifiers.includes('last')) return createMention(dayOffset - 7);
+  if (!modifiers.includes('next'))
+    return createMention(dayOffset, dayOffset + 7);
+  // The earlier "next Friday" is the default, because ringing early costs less than a missed alarm.
+  return {
+    ...createMention(futureOffset),
+    alternativeDate:
+      dayOffset === 0 ? undefined : getDateAfter(now, futureOffset + 7),
+  };
+}
+
+function areSameDay(first: SingleDay, second: SingleDay): boolean {
+  return (
+    first.candidateDates[0]?.getTime() === second.candidateDates[0]?.getTime()
+  );
+}
+
+function areListed(
+  tokens: Token[],
+  first: DayMention,
+  second: DayMention,
+): boolean {
+  const between = getTokensBetween(tokens, first, second);
+  return (
+    between.some(({ word }) => /^(and|or|through|to)$/.test(word)) &&
+    !between.some(isContentWord) &&
+    !areSameDay(first, second)
+  );
+}
+
+/** Selects the day of a one-off request, and returns the other days to the label. */
+export function selectDay(
+  context: ParseContext,
+  mentions: Mentions,
+  time: Span,
+): SingleDay | 'multiple_alarms' | null {
+  const { tokens, now } = context;
+  const isInNextWeek = mentions.repeatPhrases.some(
+    ({ type }) => type === 'nextWeek',
+  );
+  const weekdays = mentions.weekdayLists.map((list) =>
+    readWeekday(context, list, isInNextWeek),
+  );
+  const getDistance = (day: Span): number =>
+    countContentWordsBetween(tokens, day, time);
+  const [day, ...otherDays] = removeRetracted(
+    tokens,
+    sortByStart([...mentions.days, ...weekdays]),
+  ).sort(
+    (first, second) =>
+      getDistance(first) - getDistance(second) ||
+      PRECEDENCE.indexOf(first.type) - PRECEDENCE.indexOf(second.type) ||
+      second.start - first.start,
+  );
+  if (!day)
+    return isInNextWeek
+      ? { type: 'date', candidateDates: [getDateAfter(now, 7)] }
+      : null;
+  if (otherDays.some((other) => areListed(tokens, day, other)))
+    return 'multiple_alarms';
+
+  const labelDays = otherDays.filter(
+    (other) => getDistance(other) > getDistance(day),
+  );
+  for (const mention of [day, ...otherDays]) {
+    const isInLabel =
+      labelDays.includes(mention) || tokens[mention.end - 1]?.role === 'label';
+    const end =
+      tokens[mention.end]?.role === 'period' ? mention.end + 1 : mention.end;
+    setRole(tokens, { start: mention.start, end }, isInLabel ? 'label' : 'day');
+  }
+  return day;
+}

@@ -1,0 +1,88 @@
+import { FUNCTION_WORDS } from './vocabulary';
+
+export type Tag =
+  | 'word'
+  | 'number'
+  | 'decimal'
+  | 'ordinal'
+  | 'clock'
+  | 'numericDate'
+  | 'weekday'
+  | 'month'
+  | 'unit';
+
+export type Role =
+  'time' | 'day' | 'duration' | 'period' | 'correction' | 'command' | 'label';
+
+export type Token = {
+  /** The characters as the user wrote them. */
+  text: string;
+  /** The whitespace and punctuation before `text`. */
+  separator: string;
+  /** The canonical lowercase spelling. */
+  word: string;
+  tag: Tag;
+  /** A number's value, a weekday or month index, or a unit's length in minutes. */
+  value: number;
+  /** Set by the rule that claims the token. Unclaimed tokens form the label. */
+  role: Role | null;
+};
+
+/** A range of token indexes. `end` is exclusive. */
+export type Span = { start: number; end: number };
+
+export type ParseContext = {
+  tokens: Token[];
+  /** Every word and tag in `tokens`, so that most patterns are rejected without a scan. */
+  terms: Set<string>;
+  now: Date;
+};
+
+export function setRole(tokens: Token[], span: Span, role: Role | null): void {
+  for (const token of tokens.slice(span.start, span.end)) token.role = role;
+}
+
+export function hasWord(token: Token | undefined, words: Set<string>): boolean {
+  return token !== undefined && words.has(token.word);
+}
+
+/** True for an unclaimed word that can only belong to the label. */
+export function isContentWord(token: Token | undefined): boolean {
+  return (
+    token?.tag === 'word' &&
+    token.role === null &&
+    !FUNCTION_WORDS.has(token.word)
+  );
+}
+
+export function startsClause(token: Token | undefined): boolean {
+  return token === undefined || /[,.;:!?(\n]|\s-/.test(token.separator);
+}
+
+/** True if the span modifies the next word, as "morning" does in "morning run". */
+export function precedesContentWord(tokens: Token[], span: Span): boolean {
+  return isContentWord(tokens[span.end]) && !startsClause(tokens[span.end]);
+}
+
+export function getTokensBetween(
+  tokens: Token[],
+  first: Span,
+  second: Span,
+): Token[] {
+  return tokens.slice(
+    Math.min(first.end, second.end),
+    Math.max(first.start, second.start),
+  );
+}
+
+export function joinText(tokens: Token[]): string {
+  return tokens
+    .map(({ separator, text }, index) =>
+      index === 0 ? text : separator + text,
+    )
+    .join('');
+}
+
+export function sortByStart<T extends Span>(spans: T[]): T[] {
+  return [...spans].sort((first, second) => first.start - second.start);
+}

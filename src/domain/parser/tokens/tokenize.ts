@@ -1,0 +1,96 @@
+import { createToken, replaceTokens } from './createToken';
+import { readHomophone, readSplitWord, removeDisfluencies } from './dictation';
+import { readLetterSuffix } from './letterSuffixes';
+import { readHundreds, readNumberWord, readSpokenDecimal } from './numberWords';
+import { getCanonicalWord, JOINED_PREFIX } from './spelling';
+import type { ParseContext, Token } from './token';
+import { expandWeekdayInitials } from './weekdayInitials';
+
+/** In order of precedence. */
+const TOKEN_FORMATS = {
+  amount: /[$£€#]\d+(?:[.,]\d+)*|\d+(?:\.\d+)?[%°]/,
+  phoneNumber: /(?:1-)?(?:\d{3}-)+\d{4}/,
+  yearFirstDate: /\d{4}[-/.]\d\d?[-/.]\d\d?/,
+  yearLastDate: /\d\d?[-/.]\d\d?[-/.]\d{4}/,
+  shortDate: /\d\d?\/\d\d?(?:\/\d\d)?|\d\d?-\d\d?(?:-\d\d|(?= (?:at|@) ?\d))/,
+  clock: /\d+(?::\d+)+|\d\d? ?[:;] ?\d\d(?![\d:])/,
+  decimal: /\d+\.\d+|\B\.\d+|\d+,\d(?= ?h)/,
+  ordinal: /\d+(?:st|nd|rd|th)\b/,
+  textingWord: /\b(?:2(?:day|mor+ow?|mrw|nite|night)|b4)\b/,
+  number: /\d+/,
+  joinedPrefix: JOINED_PREFIX,
+  word: /[a-zÀ-\u1fff]+(?:['’‘`´][a-z]+)*/,
+  symbol:
+    /[@&+~½¼]|[\u2100-\u2fff\u3040-\ufe0f][\u200d\u2100-\u2fff\u3040-\ufe0f]*/,
+};
+
+const TOKEN_PATTERN = new RegExp(
+  Object.values(TOKEN_FORMATS)
+    .map((format) => format.source)
+    .join('|'),
+  'gi',
+);
+
+const FULLWIDTH_OFFSET = 0xfee0;
+
+function normalizeCharacters(text: string): string {
+  return text
+    .replace(/[\uff01-\uff5e]/g, (character) =>
+      String.fromCharCode(character.charCodeAt(0) - FULLWIDTH_OFFSET),
+    )
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
+}
+
+function splitIntoTokens(text: string): Token[] {
+  let previousEnd = 0;
+  return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: tokenText, index }) => {
+    const separator = text.slice(previousEnd, index);
+    previousEnd = index + tokenText.length;
+    const word = getCanonicalWord(
+      tokenText
+        .toLowerCase()
+        .replace(/['’‘`´ ]/g, '')
+        .replace(',', '.'),
+    );
+    return createToken(tokenText, separator, word);
+  });
+}
+
+/** Quoted words are the label, whatever they contain, unless they are only a time. */
+function claimQuotedTokens(tokens: Token[], text: string): void {
+  const start = tokens.findIndex(({ separator }) => /["“'‘]$/.test(separator));
+  if (start === -1) return;
+  const closingIndex = tokens.findIndex(
+    ({ separator }, index) => index > start && /["”'’]/.test(separator),
+  );
+  const isClosedAtEnd = start > 0 && /["”'’]\W*$/.test(text);
+  if (closingIndex === -1 && !isClosedAtEnd) return;
+  const quotedTokens = tokens.slice(
+    start,
+    closingIndex === -1 ? undefined : closingIndex,
+  );
+  if (quotedTokens.every(({ word }) => /^(\d|[ap]m$)/.test(word))) return;
+  for (const token of quotedTokens) token.role = 'label';
+}
+
+export function createParseContext(text: string, now: Date): ParseContext {
+  const fluentTokens = removeDisfluencies(
+    splitIntoTokens(normalizeCharacters(text)),
+  );
+  const wordTokens = [
+    readSplitWord,
+    readNumberWord,
+    readHundreds,
+    readSpokenDecimal,
+    readHomophone,
+  ].reduce(replaceTokens, fluentTokens);
+  const tokens = replaceTokens(
+    expandWeekdayInitials(wordTokens),
+    readLetterSuffix,
+  );
+  claimQuotedTokens(tokens, text);
+
+  const terms = new Set<string>();
+  for (const { word, tag } of tokens) terms.add(word).add(tag);
+  return { tokens, terms, now };
+}
