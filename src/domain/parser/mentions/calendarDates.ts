@@ -8,6 +8,7 @@ import {
 } from '../tokens/patterns';
 import {
   hasWord,
+  isContentWord,
   type ParseContext,
   precedesContentWord,
   type Span,

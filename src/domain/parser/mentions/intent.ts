@@ -4,6 +4,7 @@ import {
   matchAnyPatternAt,
 } from '../tokens/patterns';
 import { hasWord, type ParseContext } from '../tokens/token';
+import { createWordSet } from '../tokens/vocabulary';
 
 export type Intent = {
   kind: 'wake' | 'leave' | null;
