@@ -10,6 +10,7 @@ import { type ColorRole, spacing, type TextVariant } from '~/theme';
 type Props = {
   title: string;
   titleVariant?: TextVariant;
+  maxTitleLines?: number;
   subtitle?: string;
   value?: string;
   icon?: IconName;
@@ -22,6 +23,7 @@ type Props = {
 export function ListRow({
   title,
   titleVariant = 'body',
+  maxTitleLines,
   subtitle,
   value,
   icon,
@@ -40,7 +42,9 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.text}>
-        <AppText variant={titleVariant}>{title}</AppText>
+        <AppText variant={titleVariant} numberOfLines={maxTitleLines}>
+          {title}
+        </AppText>
         {subtitle ? (
           <AppText variant="caption" color="onSurfaceVariant">
             {subtitle}

@@ -1,0 +1,102 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { StatusBadge } from '~/components/StatusBadge';
+import type { Alarm } from '~/domain/alarm';
+import { AlarmFailureRow } from '~/features/alarms/components/AlarmFailureRow';
+import { AlarmSummary } from '~/features/alarms/components/AlarmSummary';
+import { AlarmSwitch } from '~/features/alarms/components/AlarmSwitch';
+import { SwipeToDelete } from '~/features/alarms/components/SwipeToDelete';
+import { useAlarmActions } from '~/features/alarms/useAlarmActions';
+import { useDisplayStatus } from '~/features/alarms/useDisplayStatus';
+import { useLargeText } from '~/hooks/useLargeText';
+import { createThemedStyles, radius, spacing } from '~/theme';
+
+type Props = {
+  alarm: Alarm;
+  caption: string;
+  isFirst: boolean;
+  isLast: boolean;
+};
+
+export const AlarmRow = memo(function AlarmRow({
+  alarm,
+  caption,
+  isFirst,
+  isLast,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useLargeText();
+  const { saveChanges, deleteAlarm } = useAlarmActions(alarm);
+  const status = useDisplayStatus(alarm);
+
+  return (
+    <View
+      testID="alarm-row"
+      style={[
+        styles.cell,
+        isFirst && styles.firstCell,
+        isLast && styles.lastCell,
+      ]}
+    >
+      <SwipeToDelete onDelete={deleteAlarm}>
+        <View style={!isLargeText && styles.row}>
+          <AlarmSummary
+            alarm={alarm}
+            caption={caption}
+            status={status}
+            onDelete={deleteAlarm}
+          />
+          <View style={isLargeText ? styles.controlRow : styles.controlColumn}>
+            {status !== 'failed' && (
+              <AlarmSwitch
+                alarm={alarm}
+                onChange={(enabled) => saveChanges({ enabled })}
+              />
+            )}
+            <StatusBadge status={status} />
+          </View>
+        </View>
+        {alarm.failReason && (
+          <AlarmFailureRow
+            failReason={alarm.failReason}
+            onRetry={() => saveChanges({ enabled: true })}
+          />
+        )}
+      </SwipeToDelete>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastCell: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  row: { flexDirection: 'row' },
+  controlColumn: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.lg,
+  },
+  controlRow: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+}));
