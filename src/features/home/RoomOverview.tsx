@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AlarmBanners } from '~/features/alarms/components/AlarmBanners';
+import { useAlarms } from '~/features/alarms/useAlarms';
+import { EmptyRoomHint } from '~/features/home/EmptyRoomHint';
+import { LatestActivityRow } from '~/features/home/LatestActivityRow';
+import { Room } from '~/features/room/Room';
+import { spacing } from '~/theme';
+
+const MIN_ROOM_HEIGHT = 220;
+
+/** Scrolls only if banners or large text leave the room less than its minimum height. */
+export function RoomOverview({
+  isListening,
+}: {
+  isListening: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
+  const alarms = useAlarms();
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+    >
+      <AlarmBanners />
+      <View style={styles.room}>
+        <Room
+          alarms={alarms}
+          isListening={isListening}
+          onAlarmPress={(alarmId) =>
+            navigation.navigate('AlarmDetail', { alarmId })
+          }
+        />
+      </View>
+      {alarms.length === 0 ? (
+        <EmptyRoomHint />
+      ) : (
+        <LatestActivityRow alarms={alarms} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  room: { flex: 1, minHeight: MIN_ROOM_HEIGHT, marginBottom: spacing.md },
+});

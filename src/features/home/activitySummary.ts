@@ -1,0 +1,59 @@
+import type { ActivityEvent } from '~/domain/activity';
+import type { Alarm } from '~/domain/alarm';
+import {
+  capitalizeText,
+  formatCount,
+  formatTimeAgo,
+} from '~/domain/dateFormat';
+import { formatTime } from '~/domain/timeFormat';
+import type { ZonedTime } from '~/domain/zonedTime';
+import { describeActivityEvent } from '~/features/activity/activityText';
+import { FAIL_REASON_TEXT } from '~/features/alarms/failReasonText';
+
+export type ActivitySummary = {
+  type: 'failure' | ActivityEvent['actor'];
+  title: string;
+  subtitle: string;
+};
+
+function summarizeFailures(
+  alarms: Alarm[],
+  is24Hour: boolean,
+): ActivitySummary | null {
+  const failedAlarms = alarms.filter(({ status }) => status === 'failed');
+  const latestAlarm = failedAlarms.at(-1);
+  if (!latestAlarm?.failReason) return null;
+
+  return {
+    type: 'failure',
+    title:
+      failedAlarms.length === 1
+        ? `${formatTime(latestAlarm, is24Hour)} alarm isn't set`
+        : `${failedAlarms.length} alarms aren't set`,
+    subtitle: FAIL_REASON_TEXT[latestAlarm.failReason],
+  };
+}
+
+/** Summarizes the failed alarms if there are any, and otherwise `latestEvent`. */
+export function summarizeActivity(
+  alarms: Alarm[],
+  latestEvent: ActivityEvent | undefined,
+  now: ZonedTime,
+  is24Hour: boolean,
+): ActivitySummary {
+  const failureSummary = summarizeFailures(alarms, is24Hour);
+  if (failureSummary) return failureSummary;
+
+  if (!latestEvent) {
+    return {
+      type: 'system',
+      title: formatCount(alarms.length, 'alarm'),
+      subtitle: 'On this phone',
+    };
+  }
+  return {
+    type: latestEvent.failReason ? 'failure' : latestEvent.actor,
+    title: describeActivityEvent(latestEvent, is24Hour),
+    subtitle: capitalizeText(formatTimeAgo(latestEvent.occurredAt, now)),
+  };
+}
