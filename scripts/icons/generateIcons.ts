@@ -8,14 +8,14 @@ import { CHARACTER_MASK, COLOR_CHARACTER } from './iconArtwork';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/icons');
 const CHARACTER_CENTER = { x: 3, y: -51 };
 
-interface Icon {
+type Icon = {
   name: string;
   pixelSize: number;
   /** The width of the visible area, in artwork units. */
   viewSize: number;
   content: string;
   isOpaque?: boolean;
-}
+};
 
 function renderShapes(shapes: Shape[]): string {
   return shapes

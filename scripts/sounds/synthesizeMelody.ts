@@ -42,8 +42,9 @@ function addMode(
     offset++
   ) {
     const attack = Math.min(1, offset / attackSampleCount);
-    output[startIndex + offset] +=
+    const sample =
       attack * amplitude * Math.sin(startPhase + phaseStep * offset);
+    output[startIndex + offset] = (output[startIndex + offset] ?? 0) + sample;
     amplitude *=
       offset < releaseOffset ? decayFactor : decayFactor * releaseFactor;
   }

@@ -1,14 +1,14 @@
 import type { Instrument } from '~/domain/melodies/melodies';
 
 /** One exponentially decaying sinusoid of a struck body. */
-export interface Mode {
+export type Mode = {
   frequency: number;
   amplitude: number;
   /** The time constant of the decay. */
   decaySeconds: number;
-}
+};
 
-export interface Timbre {
+export type Timbre = {
   /** `velocity`, from 0 to 1, changes the spectrum: a harder strike is brighter. */
   getModes: (frequency: number, velocity: number) => Mode[];
   attackSeconds: number;
@@ -16,7 +16,7 @@ export interface Timbre {
   releaseSeconds: number;
   accompanimentGain: number;
   reverbGain: number;
-}
+};
 
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 

@@ -1,4 +1,4 @@
-import type { Score } from './score';
+import type { Score } from '~/domain/melodies/score';
 
 /** A rising call in D major. It is pentatonic, so the long overlapping decays stay consonant. */
 export const CHIME_ALARM_SCORE: Score = {

@@ -1,4 +1,4 @@
-import type { Score } from './score';
+import type { Score } from '~/domain/melodies/score';
 
 const G_MAJOR = 'G3:1.5 D4:1.5 B3';
 const E_MINOR = 'E3:1.5 B3:1.5 E4';

@@ -1,4 +1,4 @@
-import type { Score } from './score';
+import type { Score } from '~/domain/melodies/score';
 
 /** A waltz in C major. The accompaniment doubles its pace in the second half. */
 export const PIANO_ALARM_SCORE: Score = {

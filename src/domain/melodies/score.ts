@@ -1,25 +1,25 @@
-export interface Note {
+export type Note = {
   startSeconds: number;
   durationSeconds: number;
   midiNumber: number;
   isDownbeat: boolean;
-}
+};
 
-export interface Melody {
+export type Melody = {
   durationSeconds: number;
   /** The monophonic part that the character plays. */
   lead: Note[];
   accompaniment: Note[];
-}
+};
 
-export interface Score {
+export type Score = {
   beatsPerMinute: number;
   beatsPerBar: number;
   /** Includes the decay after the last bar. */
   durationSeconds: number;
   /** Each part is a list of `pitch:beats` tokens. `:1` is optional, and `+` joins a chord. */
   bars: [lead: string, accompaniment: string][];
-}
+};
 
 const PITCH_CLASSES = 'C C# D D# E F F# G G# A A# B'.split(' ');
 

@@ -1,28 +1,29 @@
 import { NavigationContext } from '@react-navigation/native';
 import {
   useCallback,
-  useContext,
+  use,
   useEffect,
   useMemo,
   useSyncExternalStore,
 } from 'react';
 import {
   useFrameCallback,
-  useReducedMotion,
   useSharedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
 
-export interface AnimationClock {
+import { useReduceMotion } from '~/hooks/useReduceMotion';
+
+export type AnimationClock = {
   /** Unix time in seconds, updated on every frame while `isRunning`. */
   seconds: DerivedValue<number>;
   /** False while the screen is unfocused or Reduce Motion is on. */
   isRunning: boolean;
-}
+};
 
 // React Navigation's useIsFocused() throws outside a navigator, such as in the error boundary.
 function useIsScreenFocused(): boolean {
-  const navigation = useContext(NavigationContext);
+  const navigation = use(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {
       const removeFocusListener = navigation?.addListener('focus', onChange);
@@ -39,7 +40,7 @@ function useIsScreenFocused(): boolean {
 
 export function useAnimationClock(): AnimationClock {
   const isFocused = useIsScreenFocused();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useReduceMotion();
   const isRunning = isFocused && !isMotionReduced;
   const seconds = useSharedValue(() => Date.now() / 1000);
 

@@ -1,25 +1,28 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAnimationClock } from '../animation/useAnimationClock';
-import { Group } from '../drawing/Group';
-import { CharacterRig } from './CharacterRig';
-import { getPoseFrame, type CharacterPose } from './poses';
-import { SleepSymbols } from './SleepSymbols';
-import { useCharacterFrame } from './useCharacterFrame';
+import { useAnimationClock } from '~/features/room/animation/useAnimationClock';
+import { CharacterRig } from '~/features/room/character/CharacterRig';
+import {
+  getPoseFrame,
+  type CharacterPose,
+} from '~/features/room/character/poses';
+import { SleepSymbols } from '~/features/room/character/SleepSymbols';
+import { useCharacterFrame } from '~/features/room/character/useCharacterFrame';
+import { Group } from '~/features/room/drawing/Group';
 
 export type { CharacterPose };
 
 const ARTWORK_SIZE = 140;
 const GROUND_Y = 129;
 
-interface CharacterProps {
+type Props = {
   pose: CharacterPose;
   /** Width and height in points. */
   size: number;
-}
+};
 
-export function Character({ pose, size }: CharacterProps): ReactElement {
+export function Character({ pose, size }: Props): ReactElement {
   const clock = useAnimationClock();
   const frame = useCharacterFrame(clock, {
     key: pose,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 
-import { Sprite } from '../drawing/Sprite';
 import {
   BROWS,
   CHEEKS,
@@ -11,8 +10,8 @@ import {
   LOWER_BEAK,
   OPEN_EYES,
   UPPER_BEAK,
-} from './characterArtwork';
-import type { CharacterFrame } from './characterFrame';
+} from '~/features/room/character/characterArtwork';
+import type { CharacterFrame } from '~/features/room/character/characterFrame';
 import {
   getBrowsTransform,
   getClosedEyesTransform,
@@ -22,7 +21,8 @@ import {
   getLowerBeakTransform,
   getOpenEyesTransform,
   getUpperBeakTransform,
-} from './partTransforms';
+} from '~/features/room/character/partTransforms';
+import { Sprite } from '~/features/room/drawing/Sprite';
 
 const FACE_PARTS = [
   { artwork: BROWS, getTransform: getBrowsTransform },
@@ -34,11 +34,11 @@ const FACE_PARTS = [
   { artwork: UPPER_BEAK, getTransform: getUpperBeakTransform },
 ];
 
-interface CharacterFaceProps {
+type Props = {
   frame: DerivedValue<CharacterFrame>;
-}
+};
 
-export function CharacterFace({ frame }: CharacterFaceProps): ReactElement {
+export function CharacterFace({ frame }: Props): ReactElement {
   return (
     <Sprite artwork={CHEEKS} source={frame} getTransform={getFaceTransform}>
       {FACE_PARTS.map((part, index) => (

@@ -1,9 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 
-import { Drawing } from '../drawing/Drawing';
-import { Sprite } from '../drawing/Sprite';
-import { HELD_CHIME, NIGHTCAP, SOUND_WAVES } from './accessoryArtwork';
+import {
+  HELD_CHIME,
+  NIGHTCAP,
+  SOUND_WAVES,
+} from '~/features/room/character/accessoryArtwork';
 import {
   BODY,
   CREST,
@@ -12,10 +14,10 @@ import {
   SHADOW,
   TAIL,
   TORSO,
-} from './characterArtwork';
-import { CharacterFace } from './CharacterFace';
-import type { CharacterFrame } from './characterFrame';
-import { CharacterWing } from './CharacterWing';
+} from '~/features/room/character/characterArtwork';
+import { CharacterFace } from '~/features/room/character/CharacterFace';
+import type { CharacterFrame } from '~/features/room/character/characterFrame';
+import { CharacterWing } from '~/features/room/character/CharacterWing';
 import {
   getChimeTransform,
   getCrestTransform,
@@ -26,16 +28,18 @@ import {
   getSoundWavesTransform,
   getTailTransform,
   getTorsoTransform,
-} from './partTransforms';
+} from '~/features/room/character/partTransforms';
+import { Drawing } from '~/features/room/drawing/Drawing';
+import { Sprite } from '~/features/room/drawing/Sprite';
 
-interface CharacterRigProps {
+type Props = {
   frame: DerivedValue<CharacterFrame>;
-}
+};
 
 /** The character's part hierarchy, back to front. */
 export const CharacterRig = memo(function CharacterRig({
   frame,
-}: CharacterRigProps): ReactElement {
+}: Props): ReactElement {
   return (
     <Sprite artwork={ROOT} source={frame} getTransform={getRootTransform}>
       <Sprite

@@ -1,26 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 
-import { Sprite, type SpriteTransform } from '../drawing/Sprite';
-import { MALLET } from './accessoryArtwork';
-import { WING } from './characterArtwork';
-import type { CharacterFrame } from './characterFrame';
+import { MALLET } from '~/features/room/character/accessoryArtwork';
+import { WING } from '~/features/room/character/characterArtwork';
+import type { CharacterFrame } from '~/features/room/character/characterFrame';
+import { Sprite, type SpriteTransform } from '~/features/room/drawing/Sprite';
 
 const SHOULDER_DISTANCE = 76;
 // The mallet turns against the wing, so its head moves vertically.
 const MALLET_ROTATION_RATIO = 2.1;
 
-interface CharacterWingProps {
+type Props = {
   side: 'left' | 'right';
   frame: DerivedValue<CharacterFrame>;
   children?: ReactNode;
-}
+};
 
-export function CharacterWing({
-  side,
-  frame,
-  children,
-}: CharacterWingProps): ReactElement {
+export function CharacterWing({ side, frame, children }: Props): ReactElement {
   const getWingTransform = (value: CharacterFrame): SpriteTransform => {
     'worklet';
     return side === 'left'

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 
-import { getArc, getSine } from '../animation/curves';
-import { Sprite } from '../drawing/Sprite';
-import { SLEEP_SYMBOL } from './accessoryArtwork';
+import { getArc, getSine } from '~/features/room/animation/curves';
+import { SLEEP_SYMBOL } from '~/features/room/character/accessoryArtwork';
+import { Sprite } from '~/features/room/drawing/Sprite';
 
 const PHASES = [0, 1 / 3, 2 / 3];
 const PERIOD_SECONDS = 4.8;
 
-interface SleepSymbolsProps {
+type Props = {
   seconds: DerivedValue<number>;
-}
+};
 
-export function SleepSymbols({ seconds }: SleepSymbolsProps): ReactElement[] {
+export function SleepSymbols({ seconds }: Props): ReactElement[] {
   return PHASES.map((phase) => (
     <Sprite
       key={phase}

@@ -4,7 +4,7 @@ import {
   transformShapes,
   type Artwork,
   type Shape,
-} from '../drawing/artwork';
+} from '~/features/room/drawing/artwork';
 
 const WING_TIP = { x: 40, y: -16 };
 

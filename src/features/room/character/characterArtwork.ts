@@ -3,7 +3,7 @@ import {
   transformShapes,
   type Artwork,
   type Shape,
-} from '../drawing/artwork';
+} from '~/features/room/drawing/artwork';
 
 // The origin is on the ground between the feet.
 const FEATHER = '#B9774A';

@@ -3,7 +3,7 @@ import {
   getArc,
   getSine,
   interpolateLinear,
-} from '../animation/curves';
+} from '~/features/room/animation/curves';
 
 /** Lengths are in artwork units, angles in degrees, and the other values from 0 to 1. */
 export const NEUTRAL_FRAME = {

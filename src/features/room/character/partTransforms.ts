@@ -1,6 +1,6 @@
-import { getArc } from '../animation/curves';
-import type { SpriteTransform } from '../drawing/Sprite';
-import type { CharacterFrame } from './characterFrame';
+import { getArc } from '~/features/room/animation/curves';
+import type { CharacterFrame } from '~/features/room/character/characterFrame';
+import type { SpriteTransform } from '~/features/room/drawing/Sprite';
 
 export function getRootTransform({
   x,

@@ -1,5 +1,13 @@
-import { getArc, getProgress, getPulse, getSine } from '../animation/curves';
-import { NEUTRAL_FRAME, type CharacterFrame } from './characterFrame';
+import {
+  getArc,
+  getProgress,
+  getPulse,
+  getSine,
+} from '~/features/room/animation/curves';
+import {
+  NEUTRAL_FRAME,
+  type CharacterFrame,
+} from '~/features/room/character/characterFrame';
 
 export type CharacterPose =
   | 'idle'

@@ -4,21 +4,24 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 
-import { getProgress } from '../animation/curves';
-import type { AnimationClock } from '../animation/useAnimationClock';
-import { blendFrames, type CharacterFrame } from './characterFrame';
+import { getProgress } from '~/features/room/animation/curves';
+import type { AnimationClock } from '~/features/room/animation/useAnimationClock';
+import {
+  blendFrames,
+  type CharacterFrame,
+} from '~/features/room/character/characterFrame';
 
 export const TRANSITION_SECONDS = 0.5;
 // At this offset every animation has finished its entrance and is between blinks and hops.
 const STILL_FRAME_SECONDS = 1.25;
 
-interface CharacterAnimation {
+type CharacterAnimation = {
   /** A new `key` restarts the animation and blends into it from the current frame. */
   key: string;
   /** Must be a worklet. `elapsedSeconds` counts from the last change of `key`. */
   getFrame: (elapsedSeconds: number) => CharacterFrame;
   initialFrame: CharacterFrame;
-}
+};
 
 export function useCharacterFrame(
   { seconds, isRunning }: AnimationClock,

@@ -2,16 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Artwork } from './artwork';
-import { useBoundsStyle } from './coordinateSystem';
+import type { Artwork } from '~/features/room/drawing/artwork';
+import { useBoundsStyle } from '~/features/room/drawing/coordinateSystem';
 
-interface DrawingProps {
+type Props = {
   artwork: Artwork;
   /** SVG definitions, such as gradients, that the shapes reference. */
   children?: ReactNode;
-}
+};
 
-export function Drawing({ artwork, children }: DrawingProps): ReactElement {
+export function Drawing({ artwork, children }: Props): ReactElement {
   const { x, y, width, height } = artwork.bounds;
   return (
     <View style={[useBoundsStyle(artwork.bounds), styles.drawing]}>
@@ -22,10 +22,10 @@ export function Drawing({ artwork, children }: DrawingProps): ReactElement {
         preserveAspectRatio="none"
       >
         {children}
-        {artwork.shapes.map((shape, index) => (
+        {artwork.shapes.map(({ fill = 'none', ...shape }, index) => (
           <Path
             key={index}
-            fill="none"
+            fill={fill}
             strokeLinecap="round"
             strokeLinejoin="round"
             {...shape}

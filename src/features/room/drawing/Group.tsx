@@ -1,12 +1,7 @@
-import {
-  useContext,
-  useMemo,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
-import type { Placement } from './artwork';
-import { CoordinateSystemContext } from './coordinateSystem';
+import type { Placement } from '~/features/room/drawing/artwork';
+import { CoordinateSystemContext } from '~/features/room/drawing/coordinateSystem';
 
 /** Offsets and scales its children through layout, so they rasterize at their final size. */
 export function Group({
@@ -15,7 +10,7 @@ export function Group({
   scale = 1,
   children,
 }: PropsWithChildren<Partial<Placement>>): ReactElement {
-  const parent = useContext(CoordinateSystemContext);
+  const parent = use(CoordinateSystemContext);
   const placement = useMemo(
     () => ({
       x: parent.x + x * parent.scale,

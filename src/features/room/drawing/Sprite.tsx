@@ -1,32 +1,36 @@
-import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type DerivedValue,
 } from 'react-native-reanimated';
 
-import type { Artwork } from './artwork';
-import { CoordinateSystemContext, useBoundsStyle } from './coordinateSystem';
-import { Drawing } from './Drawing';
+import type { Artwork } from '~/features/room/drawing/artwork';
+import {
+  CoordinateSystemContext,
+  useBoundsStyle,
+  useInnerCoordinateSystem,
+} from '~/features/room/drawing/coordinateSystem';
+import { Drawing } from '~/features/room/drawing/Drawing';
 
 /** `x` and `y` are in artwork units; `rotation` is in degrees, clockwise. */
-export interface SpriteTransform {
+export type SpriteTransform = {
   x?: number;
   y?: number;
   rotation?: number;
   scaleX?: number;
   scaleY?: number;
   opacity?: number;
-}
+};
 
-interface SpriteProps<Value> {
+type Props<Value> = {
   artwork: Artwork;
   source: DerivedValue<Value>;
   /** Must be a worklet: it runs on the UI thread whenever `source` changes. */
   getTransform: (value: Value) => SpriteTransform;
   /** Drawn above `artwork` and transformed with it. */
   children?: ReactNode;
-}
+};
 
 /** Animates a view around a static SVG, because native SVG repaints on every prop change. */
 export function Sprite<Value>({
@@ -34,13 +38,10 @@ export function Sprite<Value>({
   source,
   getTransform,
   children,
-}: SpriteProps<Value>): ReactElement {
+}: Props<Value>): ReactElement {
   const { bounds, pivot = { x: 0, y: 0 } } = artwork;
-  const { scale } = useContext(CoordinateSystemContext);
-  const origin = useMemo(
-    () => ({ x: -bounds.x * scale, y: -bounds.y * scale, scale }),
-    [bounds.x, bounds.y, scale],
-  );
+  const { scale } = use(CoordinateSystemContext);
+  const origin = useInnerCoordinateSystem(bounds);
   // A view transforms around its center, so the pivot is an offset from there.
   const pivotX = pivot.x - bounds.x - bounds.width / 2;
   const pivotY = pivot.y - bounds.y - bounds.height / 2;

@@ -1,22 +1,22 @@
-export interface Point {
+export type Point = {
   x: number;
   y: number;
-}
+};
 
-export interface Size {
+export type Size = {
   width: number;
   height: number;
-}
+};
 
 export type Bounds = Point & Size;
 
 /** The origin and scale of a coordinate system inside its parent. */
-export interface Placement extends Point {
+export type Placement = Point & {
   scale: number;
-}
+};
 
 /** The attributes of one SVG path. */
-export interface Shape {
+export type Shape = {
   d: string;
   fill?: string;
   stroke?: string;
@@ -24,14 +24,14 @@ export interface Shape {
   strokeDasharray?: string;
   opacity?: number;
   transform?: string;
-}
+};
 
-export interface Artwork {
+export type Artwork = {
   bounds: Bounds;
   /** The center of rotation and scaling. Defaults to the origin. */
   pivot?: Point;
   shapes: Shape[];
-}
+};
 
 export function createEllipsePath(
   x: number,

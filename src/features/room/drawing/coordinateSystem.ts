@@ -1,7 +1,7 @@
-import { createContext, useContext } from 'react';
+import { createContext, use, useMemo } from 'react';
 import type { ViewStyle } from 'react-native';
 
-import type { Bounds, Placement } from './artwork';
+import type { Bounds, Placement } from '~/features/room/drawing/artwork';
 
 /** Maps artwork units to points in the nearest ancestor view. */
 export const CoordinateSystemContext = createContext<Placement>({
@@ -11,7 +11,7 @@ export const CoordinateSystemContext = createContext<Placement>({
 });
 
 export function useBoundsStyle(bounds: Bounds): ViewStyle {
-  const { x, y, scale } = useContext(CoordinateSystemContext);
+  const { x, y, scale } = use(CoordinateSystemContext);
   return {
     position: 'absolute',
     left: x + bounds.x * scale,
@@ -19,4 +19,13 @@ export function useBoundsStyle(bounds: Bounds): ViewStyle {
     width: bounds.width * scale,
     height: bounds.height * scale,
   };
+}
+
+/** Returns the coordinate system for the children of a view that is positioned at `bounds`. */
+export function useInnerCoordinateSystem({ x, y }: Bounds): Placement {
+  const { scale } = use(CoordinateSystemContext);
+  return useMemo(
+    () => ({ x: -x * scale, y: -y * scale, scale }),
+    [x, y, scale],
+  );
 }
