@@ -1,3 +1,5 @@
+import './nativeSwitch.css';
+
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
 

@@ -40,6 +40,7 @@ export function ControlPanel({
   return (
     <View role="region" aria-label="Control panel" style={styles.panel}>
       <Text style={styles.title}>Fake device</Text>
+      <Text style={styles.hint}>System alarms: {device.systemAlarmCount}</Text>
       <PanelSwitch
         label="Alarm permission"
         value={device.alarmPermission === 'granted'}

@@ -13,6 +13,7 @@ export type DeviceState = {
   isAirplaneMode: boolean;
   isSubscribed: boolean;
   isForeground: boolean;
+  systemAlarmCount: number;
   lastNotification: ResultNotification | null;
 };
 
@@ -27,6 +28,7 @@ const INITIAL_STATE: DeviceState = {
   isAirplaneMode: false,
   isSubscribed: false,
   isForeground: true,
+  systemAlarmCount: 0,
   lastNotification: null,
 };
 
@@ -57,6 +59,7 @@ export function startDeviceControls(services: PreviewServices): DeviceControls {
       alarmPermission: await alarmScheduler.getPermission(),
       notificationPermission: await notifier.getPermission(),
       isSubscribed: (await billing.getEntitlement()).isPro,
+      systemAlarmCount: alarmScheduler.getScheduledAlarms().length,
       lastNotification: notifier.postedNotifications.at(-1) ?? null,
     });
   }

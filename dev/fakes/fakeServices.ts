@@ -9,7 +9,6 @@ import {
   createFakeCrashReporter,
   type FakeCrashReporter,
 } from '~dev/fakes/fakeCrashReporter';
-import { FakeDateTimePicker } from '~dev/fakes/FakeDateTimePicker';
 import { createFakeDialog, type FakeDialog } from '~dev/fakes/fakeDialog';
 import {
   createFakeLifecycle,
@@ -52,6 +51,7 @@ export interface FakeServices extends Services {
   speechRecognizer: FakeSpeechRecognizer;
 }
 
+/** Runs in plain Node. A caller that renders the app also assigns `FakeDateTimePicker`. */
 export function createFakeServices(): FakeServices {
   const clock = createFakeClock();
   const random = createFakeRandom();
@@ -70,7 +70,7 @@ export function createFakeServices(): FakeServices {
     billing: createFakeBilling(clock),
     clock,
     crashReporter: createFakeCrashReporter(),
-    DateTimePicker: FakeDateTimePicker,
+    DateTimePicker: () => null,
     dialog: createFakeDialog(),
     lifecycle: createFakeLifecycle(),
     network,

@@ -7,6 +7,7 @@ import { createDeviceSoundPlayer } from '~/services/platform/deviceSoundPlayer';
 import { createDeviceStorage } from '~/services/platform/deviceStorage';
 import { createFakeAlarmScheduler } from '~dev/fakes/fakeAlarmScheduler';
 import { createFakeBilling } from '~dev/fakes/fakeBilling';
+import { FakeDateTimePicker } from '~dev/fakes/FakeDateTimePicker';
 import { createFakeNetwork } from '~dev/fakes/fakeNetwork';
 import { createFakeServices, type FakeServices } from '~dev/fakes/fakeServices';
 import { createFakeSecureStorage } from '~dev/fakes/fakeStorage';
@@ -45,6 +46,7 @@ export function createPreviewServices(serverUrl: string): PreviewServices {
     billing: createFakeBilling(clock),
     clock,
     crashReporter: { reportError: console.error },
+    DateTimePicker: FakeDateTimePicker,
     dialog: createPreviewDialog(),
     network,
     random: createDeviceRandom(),

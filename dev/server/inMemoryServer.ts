@@ -11,16 +11,16 @@ import { expirePairingSession, openPairingSession, recordCodeEntry, recordDecisi
 export type CommandRequest = Pick<Command, 'connectionId' | 'op'> &
   Partial<Pick<Command, 'alarmId' | 'payload'>>;
 
-/** The device routes, and controls that act as an assistant on the newest device. */
+/** The device routes, and controls that act as an assistant, by default on the newest device. */
 export type InMemoryServer = {
   apiClient: ApiClient;
   serverEvents: ServerEvents;
   listDevices(): DeviceRecord[];
   getDevice(): DeviceRecord;
-  addConnection(assistantName: string): ConnectionSummary;
+  addConnection(assistantName: string, device?: DeviceRecord): ConnectionSummary;
   enterCode(clientName: string, redirectHost: string): void;
   /** Returns the stored record, whose `state` follows the command. */
-  enqueueCommand(request: CommandRequest): CommandRecord;
+  enqueueCommand(request: CommandRequest, device?: DeviceRecord): CommandRecord;
 };
 
 export function createInMemoryServer(clock: Clock, random: Random): InMemoryServer {
@@ -42,7 +42,7 @@ export function createInMemoryServer(clock: Clock, random: Random): InMemoryServ
     return device;
   }
 
-  function addConnection(device: DeviceRecord, assistantName: string): ConnectionSummary {
+  function addConnection(assistantName: string, device = getDevice()): ConnectionSummary {
     const pairedAt = getTimestamp();
     const connection = { id: random.createUuid(), assistantName, pairedAt, lastSeenAt: pairedAt };
     device.connections.push(connection);
@@ -75,7 +75,7 @@ export function createInMemoryServer(clock: Clock, random: Random): InMemoryServ
     async allowPairing(secret, pairingId) {
       const device = authenticateDevice(secret);
       const session = getById(device.pairingSessions, pairingId);
-      if (recordDecision(session, 'allowed')) addConnection(device, session.clientName ?? '');
+      if (recordDecision(session, 'allowed')) addConnection(session.clientName ?? '', device);
       return { ...session };
     },
     async denyPairing(secret, pairingId) {
@@ -116,13 +116,12 @@ export function createInMemoryServer(clock: Clock, random: Random): InMemoryServ
     serverEvents,
     listDevices,
     getDevice,
-    addConnection: (assistantName) => addConnection(getDevice(), assistantName),
+    addConnection,
     enterCode(clientName, redirectHost) {
       recordCodeEntry(getDevice(), clientName, redirectHost);
       emitEvent(getDevice(), 'pairing_changed');
     },
-    enqueueCommand({ alarmId = random.createUuid(), connectionId, op, payload = {} }) {
-      const device = getDevice();
+    enqueueCommand({ alarmId = random.createUuid(), connectionId, op, payload = {} }, device = getDevice()) {
       const command: CommandRecord = {
         id: random.createUuid(),
         connectionId,

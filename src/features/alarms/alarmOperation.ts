@@ -1,7 +1,12 @@
 import type { ActivityAction } from '~/domain/activity';
 import type { Alarm, FailReason } from '~/domain/alarm';
+import { replaceAlarm } from '~/domain/alarmList';
 import { recordActivity } from '~/features/activity/recordActivity';
-import { findAlarm, saveAlarm } from '~/features/alarms/alarmRepository';
+import {
+  findAlarm,
+  saveAlarm,
+  saveCommandResult,
+} from '~/features/alarms/alarmRepository';
 import { cancelReplacedSystemAlarm } from '~/features/alarms/systemAlarms';
 import type { Runtime } from '~/state/runtime';
 
@@ -32,13 +37,20 @@ function commitResult(
   { alarm, failReason }: AlarmResult,
 ): void {
   const affectedAlarm = alarm ?? findAlarm(runtime, alarmId);
-  const { limit } = runtime.settingsStore.getState().entitlement;
-  saveAlarm(
-    runtime,
-    alarmId,
-    alarm,
-    origin && { commandId: origin.commandId, failReason, limit },
-  );
+  if (origin) {
+    const alarms = replaceAlarm(
+      runtime.alarmStore.getState().alarms,
+      alarmId,
+      alarm,
+    );
+    saveCommandResult(
+      runtime,
+      { commandId: origin.commandId, alarm, failReason },
+      alarms,
+    );
+  } else {
+    saveAlarm(runtime, alarmId, alarm);
+  }
 
   if (affectedAlarm) {
     recordActivity(runtime, affectedAlarm, {
@@ -48,6 +60,20 @@ function commitResult(
       failReason,
     });
   }
+}
+
+/** The server scopes commands too. The result reveals nothing about the alarm. */
+function rejectForeignCommand(
+  runtime: Runtime,
+  { commandId }: CommandOrigin,
+): AlarmResult {
+  const result = { alarm: null, failReason: 'not_found' } as const;
+  saveCommandResult(
+    runtime,
+    { commandId, ...result },
+    runtime.alarmStore.getState().alarms,
+  );
+  return result;
 }
 
 /**
@@ -62,6 +88,14 @@ export function runAlarmOperation(
   return runtime.alarmQueue.run(async () => {
     try {
       const storedAlarm = findAlarm(runtime, operation.alarmId);
+      const { origin } = operation;
+      if (
+        origin &&
+        storedAlarm &&
+        storedAlarm.connectionId !== origin.connectionId
+      ) {
+        return rejectForeignCommand(runtime, origin);
+      }
       const result = await execute(storedAlarm);
       commitResult(runtime, operation, result);
       await cancelReplacedSystemAlarm(runtime, storedAlarm, result.alarm);

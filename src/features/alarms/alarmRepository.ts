@@ -18,24 +18,35 @@ export function getNextRevision({ alarmStore, services }: Runtime): number {
   );
 }
 
-/** Stores or (for null) removes an alarm, in one write with the result of its command. */
+/** Stores or (for null) removes an alarm. */
 export function saveAlarm(
   runtime: Runtime,
   alarmId: string,
   alarm: Alarm | null,
-  commandResult?: Omit<CommandResult, 'alarm' | 'revision'>,
 ): void {
-  const state = runtime.alarmStore.getState();
+  const { alarms, revision } = runtime.alarmStore.getState();
   const connectionId = (alarm ?? findAlarm(runtime, alarmId))?.connectionId;
-  const revision =
-    connectionId || commandResult ? getNextRevision(runtime) : state.revision;
 
   runtime.alarmStore.setState({
-    alarms: replaceAlarm(state.alarms, alarmId, alarm),
+    alarms: replaceAlarm(alarms, alarmId, alarm),
+    revision: connectionId ? getNextRevision(runtime) : revision,
+  });
+}
+
+/** Stores a command's result in one write with the `alarms` that it produced. */
+export function saveCommandResult(
+  runtime: Runtime,
+  result: Omit<CommandResult, 'limit' | 'revision'>,
+  alarms: Alarm[],
+): void {
+  const { commandResults } = runtime.alarmStore.getState();
+  const { limit } = runtime.settingsStore.getState().entitlement;
+  const revision = getNextRevision(runtime);
+
+  runtime.alarmStore.setState({
+    alarms,
     revision,
-    commandResults: commandResult
-      ? [...state.commandResults, { ...commandResult, alarm, revision }]
-      : state.commandResults,
+    commandResults: [...commandResults, { ...result, limit, revision }],
   });
 }
 
