@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '~/components/ListGroup';
+import { MessageState } from '~/components/MessageState';
+import { Screen } from '~/components/Screen';
+import { Section } from '~/components/Section';
+import { showToast } from '~/components/toast/showToast';
+import { requestAlarmPermission } from '~/features/alarms/requestAlarmPermission';
+import { CheckRow } from '~/features/diagnostics/CheckRow';
+import {
+  type DiagnosticCheck,
+  type FixAction,
+  getOverallStatus,
+  summarizeChecks,
+} from '~/features/diagnostics/diagnosticCheck';
+import { useDiagnostics } from '~/features/diagnostics/useDiagnostics';
+import { Character } from '~/features/room/character/Character';
+import { useCompactWindow } from '~/hooks/useCompactWindow';
+import { useRuntime } from '~/hooks/useRuntime';
+import type { ScreenProps } from '~/navigation/types';
+
+const HEADERS = {
+  passed: {
+    pose: 'waving',
+    message: 'Everything Bellwren can check looks right.',
+  },
+  failed: {
+    pose: 'concerned',
+    message: 'You could miss an alarm until this is fixed.',
+  },
+  warning: {
+    pose: 'concerned',
+    message: "This doesn't stop a set alarm from ringing.",
+  },
+  running: { pose: 'listening', message: 'This only takes a moment.' },
+} as const;
+
+export function DiagnosticsScreen({
+  navigation,
+}: ScreenProps<'Diagnostics'>): ReactElement {
+  const runtime = useRuntime();
+  const { alarmScheduler, crashReporter, notifier } = runtime.services;
+  const { assistantChecks, deviceChecks, runChecks } = useDiagnostics();
+  const isCompact = useCompactWindow();
+  const checks = [...deviceChecks, ...assistantChecks];
+  const { pose, message } = HEADERS[getOverallStatus(checks)];
+
+  const fixes: Record<FixAction, () => unknown> = {
+    openAlarmList: () => navigation.navigate('Alarms'),
+    openAlarmSettings: () => alarmScheduler.openSettings('alarms'),
+    openConnections: () => navigation.navigate('Connections'),
+    openFullScreenSettings: () => alarmScheduler.openSettings('fullScreen'),
+    openNotificationSettings: () =>
+      alarmScheduler.openSettings('notifications'),
+    openSoundSettings: () => alarmScheduler.openSettings('sound'),
+    requestAlarmPermission: () =>
+      requestAlarmPermission(runtime).then(runChecks),
+    requestNotificationPermission: () =>
+      notifier.requestPermission().then(runChecks),
+    sync: runChecks,
+  };
+
+  async function applyFix(action: FixAction): Promise<void> {
+    try {
+      await fixes[action]();
+    } catch (error) {
+      crashReporter.reportError(error);
+      showToast({
+        type: 'error',
+        message: "That didn't work. Change it in your phone's Settings app.",
+      });
+    }
+  }
+
+  function renderCheck(check: DiagnosticCheck): ReactElement {
+    return <CheckRow key={check.title} check={check} onFix={applyFix} />;
+  }
+
+  return (
+    <Screen>
+      <MessageState
+        illustration={<Character pose={pose} size={isCompact ? 72 : 110} />}
+        title={summarizeChecks(checks)}
+        message={message}
+      />
+      <Section title="This phone">
+        <ListGroup>{deviceChecks.map(renderCheck)}</ListGroup>
+      </Section>
+      <Section
+        title="Assistants"
+        footnote="No check can guarantee a ring. For critical needs, also set an alarm in your phone's Clock app."
+      >
+        <ListGroup>{assistantChecks.map(renderCheck)}</ListGroup>
+      </Section>
+    </Screen>
+  );
+}
