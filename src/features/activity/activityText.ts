@@ -42,16 +42,14 @@ export function describeActivityEvent(
   return `${assistantName ?? 'You'} ${getVerb(event)} ${quotedLabel || unlabelledAlarm}`;
 }
 
+export function isRemoval({ action, actor }: ActivityEvent): boolean {
+  return actor !== 'system' && (action === 'cancel' || action === 'disable');
+}
+
 /** Returns null if the event's action succeeded. */
-export function describeActivityFailure({
-  action,
-  actor,
-  failReason,
-}: ActivityEvent): string | null {
-  const isFailedRemoval =
-    actor !== 'system' &&
-    failReason === 'scheduler_error' &&
-    (action === 'cancel' || action === 'disable');
-  if (isFailedRemoval) return CANCEL_FAILURE_TEXT;
+export function describeActivityFailure(event: ActivityEvent): string | null {
+  const { failReason } = event;
+  if (failReason === 'scheduler_error' && isRemoval(event))
+    return CANCEL_FAILURE_TEXT;
   return failReason && FAIL_REASON_TEXT[failReason];
 }
