@@ -1,6 +1,7 @@
 import { startSync } from '~/features/sync/startSync';
 import { syncWithServer } from '~/features/sync/syncWithServer';
 import { createRuntime } from '~/state/runtime';
+import { FakeDateTimePicker } from '~dev/fakes/FakeDateTimePicker';
 import { createFakeServices } from '~dev/fakes/fakeServices';
 import { createPreviewDialog } from '~dev/preview/previewDialog';
 import { simulateFontScale } from '~dev/scenarios/fontScale';
@@ -29,7 +30,11 @@ export async function startScenario(
   const fontScale = new URLSearchParams(location.search).get('fontScale');
   if (fontScale) simulateFontScale(Number(fontScale));
 
-  const services = { ...createFakeServices(), dialog: createPreviewDialog() };
+  const services = {
+    ...createFakeServices(),
+    DateTimePicker: FakeDateTimePicker,
+    dialog: createPreviewDialog(),
+  };
   const runtime = { ...createRuntime(services), services };
   runtime.settingsStore.setState({ onboarded: true });
   await syncWithServer(runtime);
