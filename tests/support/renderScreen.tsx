@@ -15,6 +15,7 @@ import { RuntimeContext } from '~/hooks/useRuntime';
 import type { RootStackParamList } from '~/navigation/types';
 import type { Runtime } from '~/state/runtime';
 import { FONT_SOURCES } from '~/theme/fonts';
+import { FakeDateTimePicker } from '~dev/fakes/FakeDateTimePicker';
 
 type RouteName = keyof RootStackParamList;
 type Options = { runtime: Runtime; name?: RouteName; params?: object };
@@ -52,6 +53,7 @@ export async function renderScreen(
   const navigation = createNavigationContainerRef<RootStackParamList>();
   const parentRoutes = name === 'Home' ? [] : [{ name: 'Home' }];
 
+  runtime.services.DateTimePicker = FakeDateTimePicker;
   await loadAsync(FONT_SOURCES);
   await render(
     <RuntimeContext value={runtime}>

@@ -1,0 +1,15 @@
+import { addSampleAlarms } from '~dev/scenarios/sampleData';
+import type { Scenario } from '~dev/scenarios/scenario';
+
+export const APP_SCENARIOS: Scenario[] = [
+  {
+    name: 'app-error',
+    async arrange(runtime) {
+      await addSampleAlarms(runtime);
+      runtime.services.clock.uses24HourFormat = () => {
+        throw new Error('simulated render error');
+      };
+    },
+    expectedError: /simulated render error/,
+  },
+];
