@@ -6,12 +6,17 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { RootStackParamList } from '~/navigation/types';
+import { ActivityScreen } from '~/screens/ActivityScreen';
 import { AlarmDetailScreen } from '~/screens/AlarmDetailScreen';
 import { AlarmsScreen } from '~/screens/AlarmsScreen';
 import { ConnectionsScreen } from '~/screens/ConnectionsScreen';
+import { DiagnosticsScreen } from '~/screens/DiagnosticsScreen';
 import { HomeScreen } from '~/screens/HomeScreen';
 import { OnboardingScreen } from '~/screens/OnboardingScreen';
 import { PairScreen } from '~/screens/PairScreen';
+import { PrivacyScreen } from '~/screens/PrivacyScreen';
+import { SettingsScreen } from '~/screens/SettingsScreen';
+import { UpgradeScreen } from '~/screens/UpgradeScreen';
 import { typography } from '~/theme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -58,11 +63,32 @@ export function RootStack({ initialRouteName }: Props): ReactElement {
         options={{ title: 'Alarm', headerBackButtonMenuEnabled: false }}
       />
       <Stack.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={getLargeTitleOptions('Settings')}
+      />
+      <Stack.Screen
         name="Connections"
         component={ConnectionsScreen}
         options={getLargeTitleOptions('Connections')}
       />
       <Stack.Screen name="Pair" component={PairScreen} />
+      <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+      <Stack.Screen
+        name="Privacy"
+        component={PrivacyScreen}
+        options={getLargeTitleOptions('Privacy')}
+      />
+      <Stack.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={getLargeTitleOptions('Activity')}
+      />
+      <Stack.Screen
+        name="Diagnostics"
+        component={DiagnosticsScreen}
+        options={{ title: 'Will my alarms ring?' }}
+      />
     </Stack.Navigator>
   );
 }

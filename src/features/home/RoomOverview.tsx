@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AlarmBanners } from '~/features/alarms/components/AlarmBanners';
 import { useAlarms } from '~/features/alarms/useAlarms';
-import { EmptyRoomHint } from '~/features/home/EmptyRoomHint';
+import { AssistantRow } from '~/features/home/AssistantRow';
 import { LatestActivityRow } from '~/features/home/LatestActivityRow';
 import { Room } from '~/features/room/Room';
 import { spacing } from '~/theme';
@@ -36,7 +36,7 @@ export function RoomOverview({
         />
       </View>
       {alarms.length === 0 ? (
-        <EmptyRoomHint />
+        <AssistantRow />
       ) : (
         <LatestActivityRow alarms={alarms} />
       )}

@@ -3,23 +3,28 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '~/components/ListGroup';
 import { ListRow } from '~/components/ListRow';
-import { EMPTY_HINT } from '~/features/alarms/alarmText';
 import { useHasConnections } from '~/hooks/useHasConnections';
 
-export function EmptyRoomHint(): ReactElement {
+const CONNECTED_TEXT = {
+  title: 'Your assistant is connected',
+  subtitle: 'Ask it for an alarm at any time',
+};
+const UNCONNECTED_TEXT = {
+  title: 'Connect an assistant',
+  subtitle: 'Four words and no account',
+};
+
+export function AssistantRow(): ReactElement {
   const navigation = useNavigation();
-  const hasConnections = useHasConnections();
+  const text = useHasConnections() ? CONNECTED_TEXT : UNCONNECTED_TEXT;
 
   return (
     <ListGroup>
       <ListRow
+        {...text}
         icon="sparkles"
-        title={EMPTY_HINT}
         titleVariant="calloutStrong"
-        subtitle={hasConnections ? undefined : 'Connect an assistant'}
-        onPress={
-          hasConnections ? undefined : () => navigation.navigate('Connections')
-        }
+        onPress={() => navigation.navigate('Connections')}
       />
     </ListGroup>
   );
