@@ -22,14 +22,13 @@ export function analyzeAlarmRequest(text: string, now: Date): ParseResult {
   if (typeof resolution === 'string')
     return { proposal: null, reason: resolution };
 
-  const { schedule, alternatives, ignoredRepeatBounds } = resolution;
+  const { schedule, ...details } = resolution;
   const proposal = {
     ...schedule,
     kind: intent.kind ?? getDefaultKind(schedule.hour),
     label: extractLabel(context),
     isKindExplicit: intent.kind !== null,
-    alternatives,
-    ignoredRepeatBounds,
+    ...details,
   };
   return { proposal, reason: null };
 }

@@ -23,6 +23,8 @@ export type RepeatBound = 'start' | 'end';
 export type AlarmProposal = AlarmSettings & {
   /** False if `kind` is the default for `hour`. */
   isKindExplicit: boolean;
+  /** False if `date` is only the next occurrence of the time. */
+  isDayExplicit: boolean;
   alternatives: AlternativeReading[];
   ignoredRepeatBounds: RepeatBound[];
 };

@@ -1,11 +1,6 @@
 import { strict as chrono } from 'chrono-node/en';
 
-import {
-  applyRules,
-  createRule,
-  type Match,
-  type Rule,
-} from '../tokens/patterns';
+import { applyRules, createRule, type Rule } from '../tokens/patterns';
 import {
   hasWord,
   isContentWord,

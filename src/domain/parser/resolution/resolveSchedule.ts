@@ -18,6 +18,7 @@ import { selectRepeat } from './selectRepeat';
 import { selectTime } from './selectTime';
 
 export type ResolvedSchedule = Readings & {
+  isDayExplicit: boolean;
   ignoredRepeatBounds: RepeatBound[];
 };
 
@@ -82,7 +83,9 @@ export function resolveSchedule(
       return 'no_time';
     for (const day of futureDays) setRole(tokens, day, null);
     const readings = buildDelayReadings(delay.minutes, now);
-    return readings ? { ...readings, ignoredRepeatBounds: [] } : 'past_date';
+    return readings
+      ? { ...readings, isDayExplicit: false, ignoredRepeatBounds: [] }
+      : 'past_date';
   }
 
   if (!time) return 'no_time';
@@ -113,6 +116,10 @@ export function resolveSchedule(
     now,
   );
   return readings
-    ? { ...readings, ignoredRepeatBounds: repeat?.ignoredBounds ?? [] }
+    ? {
+        ...readings,
+        isDayExplicit: namedDay !== null || durations.offsetDays !== 0,
+        ignoredRepeatBounds: repeat?.ignoredBounds ?? [],
+      }
     : 'past_date';
 }

@@ -1,0 +1,107 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { TextInput } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { CreateNotice } from '~/features/alarmRequest/CreateNotice';
+import { ExampleRequests } from '~/features/alarmRequest/ExampleRequests';
+import { ListeningStatus } from '~/features/alarmRequest/ListeningStatus';
+import { PickTimeButton } from '~/features/alarmRequest/PickTimeButton';
+import { ProposalEditor } from '~/features/alarmRequest/ProposalEditor';
+import { RejectionNotice } from '~/features/alarmRequest/RejectionNotice';
+import type { DraftStore } from '~/features/alarmRequest/requestDraft';
+import { RequestField } from '~/features/alarmRequest/RequestField';
+import { SpeechNotice } from '~/features/alarmRequest/SpeechNotice';
+import { useDraftReading } from '~/features/alarmRequest/useDraftReading';
+import {
+  type InputMode,
+  useRequestInput,
+} from '~/features/alarmRequest/useRequestInput';
+import { spacing } from '~/theme';
+
+/** The height of a typical proposal, so that the field does not move as one appears. */
+const MIN_FORM_HEIGHT = 372;
+
+export type RequestFormProps = {
+  draftStore: DraftStore;
+  initialMode: InputMode;
+  onListeningChange?: (isListening: boolean) => void;
+};
+
+export function RequestForm({
+  draftStore,
+  initialMode,
+  onListeningChange,
+}: RequestFormProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const text = useStore(draftStore, (draft) => draft.text);
+  const reading = useDraftReading(draftStore);
+  const { isListening, speechError, startListening, stopListening, enterText } =
+    useRequestInput(draftStore, initialMode);
+  const isEmpty = text.trim() === '';
+  // An unfinished transcript is not an error.
+  const rejectionReason =
+    reading.settings || isListening ? null : reading.reason;
+
+  useEffect(() => {
+    if (!isListening) return;
+    Keyboard.dismiss();
+    onListeningChange?.(true);
+    return () => onListeningChange?.(false);
+  }, [isListening, onListeningChange]);
+
+  function switchToTyping(): void {
+    enterText(text);
+    inputRef.current?.focus();
+  }
+
+  return (
+    <BottomSheetScrollView
+      enableFooterMarginAdjustment
+      keyboardShouldPersistTaps="handled"
+    >
+      <View style={styles.form}>
+        <RequestField
+          inputRef={inputRef}
+          text={text}
+          autoFocus={initialMode === 'keyboard'}
+          isListening={isListening}
+          onChangeText={enterText}
+          onMicrophonePress={isListening ? stopListening : startListening}
+        />
+        {isListening && <ListeningStatus isExpanded={!reading.settings} />}
+        {speechError && (
+          <SpeechNotice
+            error={speechError}
+            onRetry={startListening}
+            onType={switchToTyping}
+          />
+        )}
+        <CreateNotice draftStore={draftStore} />
+        {reading.settings && (
+          <ProposalEditor draftStore={draftStore} {...reading} />
+        )}
+        {rejectionReason && !isEmpty && (
+          <RejectionNotice reason={rejectionReason} />
+        )}
+        {rejectionReason && isEmpty && !speechError && (
+          <ExampleRequests onSelect={enterText} />
+        )}
+        {rejectionReason === 'no_time' && (
+          <PickTimeButton text={text} onChangeText={enterText} />
+        )}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: {
+    minHeight: MIN_FORM_HEIGHT,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  type DraftReading,
+  type DraftStore,
+  readDraft,
+} from '~/features/alarmRequest/requestDraft';
+import { useNow } from '~/hooks/useNow';
+
+// With `now` rounded down to the minute, "in 1 minute" could ring after a second.
+const CLOCK_RESOLUTION_MS = 1000;
+
+export function useDraftReading(store: DraftStore): DraftReading {
+  const draft = useStore(store);
+  const now = useNow(CLOCK_RESOLUTION_MS);
+  return useMemo(() => readDraft(draft, now), [draft, now]);
+}
