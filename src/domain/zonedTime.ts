@@ -6,7 +6,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 /**
  * An instant in epoch milliseconds and an IANA time zone. The zone is explicit
- * because Hermes caches the local zone of `Date` for the life of the process.
+ * because Hermes caches the local zone of `Date`, which is outdated after travel.
  */
 export type ZonedTime = { instant: number; timeZone: string };
 
@@ -35,16 +35,24 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+// The 12-hour setting of iOS can override `hourCycle`.
+function to24Hour(hour: number, dayPeriod?: string): number {
+  if (dayPeriod === undefined) return hour;
+  return (hour % 12) + (dayPeriod.toUpperCase() === 'PM' ? 12 : 0);
+}
+
 function computeOffsetMs(instant: number, timeZone: string): number {
-  const parts = getFormatter(timeZone).formatToParts(instant);
-  const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
-    Number(parts.find((part) => part.type === type)?.value);
+  const { year, month, day, hour, minute, dayPeriod } = Object.fromEntries(
+    getFormatter(timeZone)
+      .formatToParts(instant)
+      .map(({ type, value }) => [type, value]),
+  );
   const wallTimeAsUtc = Date.UTC(
-    getPart('year'),
-    getPart('month') - 1,
-    getPart('day'),
-    getPart('hour'),
-    getPart('minute'),
+    Number(year),
+    Number(month) - 1,
+    Number(day),
+    to24Hour(Number(hour), dayPeriod),
+    Number(minute),
   );
   return wallTimeAsUtc - instant;
 }
