@@ -5,7 +5,10 @@ from apiflask import APIFlask
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from bellwren import database, errors, health, rate_limits, task_queue
+from bellwren import database, errors, rate_limits, retention, task_queue
+from bellwren.commands import completion
+from bellwren.commands.tasks import EXPIRY_INTERVAL_SECONDS, expire_commands
+from bellwren.device_api import create_device_api
 from bellwren.devices import sockets
 from bellwren.json_provider import StrictJSONProvider
 from bellwren.settings import Settings
@@ -15,9 +18,7 @@ MAX_BODY_BYTES = 256 * 1024
 
 def create_app(async_mode: sockets.AsyncMode = "threading") -> APIFlask:
     settings = Settings()
-    app = APIFlask(
-        "bellwren", title="Bellwren device API", version="1.0.0", spec_path=None, docs_path=None
-    )
+    app = create_device_api()
     app.json = StrictJSONProvider(app)
     app.config.update(SETTINGS=settings, MAX_CONTENT_LENGTH=MAX_BODY_BYTES)
 
@@ -25,11 +26,13 @@ def create_app(async_mode: sockets.AsyncMode = "threading") -> APIFlask:
     errors.init_app(app)
     rate_limits.init_app(app, settings)
     task_queue.init_app(app, settings)
+    completion.init_app(app, settings)
     sockets.init_app(app, settings, async_mode)
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, max_age=3600)
 
-    app.register_blueprint(health.blueprint)
+    task_queue.schedule_task(app, expire_commands.name, EXPIRY_INTERVAL_SECONDS)
+    task_queue.schedule_task(app, retention.purge_old_rows.name, retention.PURGE_INTERVAL_SECONDS)
     for path in sorted(Path(__file__).parent.glob("*/setup.py")):
         import_module(f"bellwren.{path.parent.name}.setup").init_app(app)
 

@@ -5,6 +5,7 @@ from contextlib import contextmanager
 from datetime import datetime
 from typing import Any, ClassVar, Literal
 
+import psycopg
 from flask import Flask, current_app
 from sqlalchemy import (
     DateTime,
@@ -14,13 +15,18 @@ from sqlalchemy import (
     Row,
     Text,
     create_engine,
+    event,
     make_url,
 )
+from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from bellwren.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
+UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
 
 class Base(DeclarativeBase):
@@ -35,8 +41,17 @@ class Base(DeclarativeBase):
     type_annotation_map: ClassVar = {datetime: DateTime(timezone=True), str: Text, Literal: Text}
 
 
+def redact_database_error(context: ExceptionContext) -> None:
+    """Replace the messages in which PostgreSQL quotes the rejected value or row."""
+    error = context.original_exception
+    if isinstance(error, psycopg.DataError | psycopg.IntegrityError):
+        error.args = (f"SQLSTATE {error.sqlstate}, constraint {error.diag.constraint_name}",)
+        if context.sqlalchemy_exception:
+            context.sqlalchemy_exception.args = error.args
+
+
 def create_database_engine(settings: DatabaseSettings, **options: Any) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(settings.database_url).set(drivername="postgresql+psycopg"),
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -46,6 +61,8 @@ def create_database_engine(settings: DatabaseSettings, **options: Any) -> Engine
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         **options,
     )
+    event.listen(engine, "handle_error", redact_database_error)
+    return engine
 
 
 def init_app(app: Flask, settings: DatabaseSettings) -> None:

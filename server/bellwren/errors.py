@@ -5,11 +5,17 @@ from http import HTTPStatus
 from typing import ClassVar
 
 from apiflask import APIFlask, HTTPError
-from flask.typing import ResponseReturnValue
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from flask import Response, make_response
+
+from bellwren.database import UNAVAILABLE_ERRORS
+from bellwren.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
+
+
+class ErrorBody(ApiModel):
+    code: str
+    message: str
 
 
 class ApiError(HTTPError):
@@ -50,12 +56,12 @@ def get_error_message(error: HTTPError) -> str:
     return str(error.message)
 
 
-def render_http_error(error: HTTPError) -> ResponseReturnValue:
-    body = {"code": get_error_code(error), "message": get_error_message(error)}
-    return body, error.status_code, error.headers
+def render_http_error(error: HTTPError) -> Response:
+    body = ErrorBody(code=get_error_code(error), message=get_error_message(error))
+    return make_response(body.model_dump(), error.status_code, error.headers)
 
 
-def render_database_error(error: OperationalError | PoolTimeoutError) -> ResponseReturnValue:
+def render_database_error(error: Exception) -> Response:
     logger.warning("Database unavailable: %s", error)
     return render_http_error(
         HTTPError(503, "The database is unavailable.", headers={"Retry-After": "1"})
@@ -64,5 +70,5 @@ def render_database_error(error: OperationalError | PoolTimeoutError) -> Respons
 
 def init_app(app: APIFlask) -> None:
     app.error_processor(render_http_error)
-    app.register_error_handler(OperationalError, render_database_error)
-    app.register_error_handler(PoolTimeoutError, render_database_error)
+    for error_class in UNAVAILABLE_ERRORS:
+        app.register_error_handler(error_class, render_database_error)

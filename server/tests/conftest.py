@@ -1,5 +1,6 @@
 """Each run has its own migrated database and Redis key prefix, so runs can overlap."""
 
+import operator
 import os
 from pathlib import Path
 from uuid import uuid4
@@ -45,10 +46,11 @@ def app(database_url):
         PUBLIC_URL="https://bellwren.test",
         SECRET_KEY=uuid4().hex * 2,
         CONFIRMATION_TIMEOUT_SECONDS="0",
+        # No test may fetch a client metadata document from a real host.
+        CLIENT_METADATA_ORIGINS="[]",
     )
     alembic_command.upgrade(Config(toml_file=Path(__file__).parents[1] / "pyproject.toml"), "head")
     app = create_app()
-    Base.metadata.create_all(app.extensions["transaction_engine"])
     app.config.update(TESTING=True, SERVER_NAME="bellwren.test", PREFERRED_URL_SCHEME="https")
     app.test_client_class = IsolatedContextClient
     return app
@@ -86,6 +88,7 @@ def emitted_events(monkeypatch):
     """The `(event, device id as a string)` pairs sent to device sockets."""
     events = []
     monkeypatch.setattr(socketio, "emit", lambda event, to: events.append((event, to)))
+    monkeypatch.setattr(socketio, "start_background_task", operator.call)
     return events
 
 

@@ -2,7 +2,7 @@ import datetime as dt
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, SmallInteger
+from sqlalchemy import BigInteger, ForeignKey, Index, SmallInteger
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -13,6 +13,10 @@ from bellwren.database import Base
 AlarmKind = Literal["wake", "leave", "headsup"]
 AlarmStatus = Literal["pending", "set", "failed", "cancelled"]
 InactiveReason = Literal["disabled", "elapsed", "deleted"]
+DeviceFailReason = Literal[
+    "limit_reached", "not_found", "permission_denied", "ring_time_in_past", "scheduler_error"
+]
+FailReason = Literal[DeviceFailReason, "device_unreachable"]
 
 MAX_LABEL_LENGTH = 60
 
@@ -26,9 +30,7 @@ class Alarm(Base):
     __tablename__ = "alarms"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    connection_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Connection.id, ondelete="CASCADE"), index=True
-    )
+    connection_id: Mapped[UUID] = mapped_column(ForeignKey(Connection.id, ondelete="CASCADE"))
     hour: Mapped[int] = mapped_column(SmallInteger)
     minute: Mapped[int] = mapped_column(SmallInteger)
     date: Mapped[dt.date | None]
@@ -38,7 +40,13 @@ class Alarm(Base):
     label: Mapped[str]
     enabled: Mapped[bool]
     status: Mapped[AlarmStatus]
-    fail_reason: Mapped[str | None]
+    fail_reason: Mapped[FailReason | None]
     inactive_reason: Mapped[InactiveReason | None]
     revision: Mapped[int | None] = mapped_column(BigInteger)
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
+    deleted_at: Mapped[dt.datetime | None] = mapped_column(index=True)
+
+    __table_args__ = (
+        Index(None, "connection_id", "deleted_at"),
+        Index(None, "created_at", postgresql_where="revision IS NULL"),
+    )

@@ -1,5 +1,6 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -7,10 +8,15 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from bellwren.clock import get_current_time
+from bellwren.commands.completion import publish_completion
+from bellwren.commands.models import Command
+from bellwren.commands.transitions import fail_commands
 from bellwren.connections.models import Connection
 from bellwren.database import begin_transaction, fetch_rows
+from bellwren.devices.locking import lock_device
 from bellwren.devices.models import Device
 from bellwren.devices.sockets import emit_device_event
+from bellwren.errors import NotFoundError
 
 LAST_SEEN_RESOLUTION = timedelta(minutes=1)
 
@@ -26,6 +32,9 @@ class ActiveConnection:
     id: UUID
     device_id: UUID
     time_zone: ZoneInfo
+
+    def get_device_time(self) -> datetime:
+        return get_current_time().astimezone(self.time_zone)
 
 
 def create_connection(session: Session, device_id: UUID, assistant_name: str) -> Connection:
@@ -50,11 +59,31 @@ def authenticate_connection(connection_id: UUID) -> ActiveConnection | None:
     return ActiveConnection(connection_id, device_id, ZoneInfo(time_zone))
 
 
-def revoke_connection(device_id: UUID, connection_id: UUID) -> None:
+def is_connection_active(session: Session, connection_id: UUID) -> bool:
+    return session.scalar(SELECT_ACTIVE_CONNECTION, {"connection_id": connection_id}) is not None
+
+
+def list_active_connections(device_id: UUID) -> Sequence[Connection]:
     with begin_transaction() as session:
-        session.execute(
-            update(Connection)
-            .where(Connection.id == connection_id, Connection.device_id == device_id)
-            .values(revoked_at=get_current_time())
+        return session.scalars(
+            select(Connection)
+            .where(Connection.device_id == device_id, Connection.revoked_at.is_(None))
+            .order_by(Connection.paired_at)
+        ).all()
+
+
+def revoke_connection(device_id: UUID, connection_id: UUID) -> None:
+    """Invalidate the connection's tokens and fail its unconfirmed commands. Idempotent."""
+    with begin_transaction() as session:
+        lock_device(session, device_id)
+        connection = session.get(Connection, connection_id)
+        if connection is None or connection.device_id != device_id:
+            raise NotFoundError(f"connection {connection_id} does not exist")
+        if connection.revoked_at is not None:
+            return
+        connection.revoked_at = get_current_time()
+        command_ids = fail_commands(
+            session, Command.connection_id == connection_id, "connection_revoked"
         )
+    publish_completion(command_ids)
     emit_device_event(device_id, "connections_changed")

@@ -12,13 +12,14 @@ from bellwren.devices.models import Device
 from bellwren.rate_limits import consume_rate_limit
 from bellwren.settings import get_settings
 
+DEVICE_POLICY = "device_secret"
 LAST_SEEN_RESOLUTION = timedelta(days=1)
 
 SELECT_DEVICE = select(Device.id, Device.last_seen_at).where(
     Device.secret_hash == bindparam("secret_hash")
 )
 
-device_auth = HTTPTokenAuth(name="DeviceSecret")
+device_auth = HTTPTokenAuth()
 
 
 def authenticate_device(device_secret: str) -> UUID | None:
@@ -34,7 +35,6 @@ def authenticate_device(device_secret: str) -> UUID | None:
     return device_id
 
 
-@device_auth.verify_token
 def verify_device_request(device_secret: str) -> UUID | None:
     device_id = authenticate_device(device_secret)
     if device_id and not consume_rate_limit(get_settings().device_rate_limit, str(device_id)):
@@ -42,10 +42,13 @@ def verify_device_request(device_secret: str) -> UUID | None:
     return device_id
 
 
+device_auth.verify_token(verify_device_request)
+
+
 def require_device(view: View) -> View:
     """Answer 401 unless the bearer token is a device secret."""
     protected_view: View = device_auth.login_required(view)
-    return declare_authentication_policy("device_secret")(protected_view)
+    return declare_authentication_policy(DEVICE_POLICY)(protected_view)
 
 
 def get_current_device_id() -> UUID:

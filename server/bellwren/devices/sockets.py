@@ -4,10 +4,10 @@ from typing import Literal
 from uuid import UUID
 
 from flask import Flask
-from flask_socketio import ConnectionRefusedError, SocketIO, join_room
+from flask_socketio import SocketIO, join_room
 
 from bellwren.authentication import declare_authentication_policy
-from bellwren.devices.authentication import authenticate_device
+from bellwren.devices.authentication import DEVICE_POLICY, authenticate_device
 from bellwren.settings import Settings
 
 AsyncMode = Literal["gevent", "threading"]
@@ -20,22 +20,23 @@ socketio = SocketIO()
 
 
 @socketio.on("connect")
-@declare_authentication_policy("device_secret")
-def join_device_room(auth: object = None) -> None:
+@declare_authentication_policy(DEVICE_POLICY)
+def join_device_room(auth: object = None) -> bool:
     token = auth.get("token") if isinstance(auth, dict) else None
     device_id = authenticate_device(token) if isinstance(token, str) else None
     if device_id is None:
-        raise ConnectionRefusedError("unauthorized")
+        return False
     join_room(str(device_id))
+    return True
 
 
 def emit_device_event(device_id: UUID, event: DeviceEvent) -> None:
-    """Call after the commit. Does not raise while Redis is down."""
-    socketio.emit(event, to=str(device_id))
+    """Call after the commit. Runs in the background, because publishing has no timeout."""
+    socketio.start_background_task(socketio.emit, event, to=str(device_id))
 
 
 def init_app(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode=async_mode,
         message_queue=settings.redis_url,
