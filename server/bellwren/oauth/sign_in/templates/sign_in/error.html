@@ -1,0 +1,9 @@
+{% extends "sign_in/layout.html" %}
+{% set pose = "puzzled" %}
+
+{% block heading %}{{ error.title }}{% endblock %}
+
+{% block content %}
+<p>{{ error.explanation }}</p>
+{% if error.args %}<p class="detail"><code>{{ error }}</code></p>{% endif %}
+{% endblock %}

@@ -1,0 +1,1 @@
+<a class="button primary" href="{{ continue_url }}">Back to {{ sign_in.client.name }}</a>
