@@ -27,6 +27,10 @@ export function normalizeSettings(
   };
 }
 
+export function hasNewTime({ hour, minute, date }: AlarmChanges): boolean {
+  return hour !== undefined || minute !== undefined || date !== undefined;
+}
+
 /**
  * Turning on or retiming a one-off without naming a date moves it to the next
  * occurrence of its time, if it would be past at `requestTime`.
@@ -43,8 +47,8 @@ export function applyChanges(
     );
   }
   const merged = normalizeSettings({ ...settings, ...changes }, requestTime);
-  const isRetimed = changes.hour !== undefined || changes.minute !== undefined;
-  return (changes.enabled || isRetimed) && isInPast(merged, requestTime)
+  return (changes.enabled || hasNewTime(changes)) &&
+    isInPast(merged, requestTime)
     ? { ...merged, date: getNextOccurrenceDate(merged, requestTime) }
     : merged;
 }

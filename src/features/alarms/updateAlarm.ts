@@ -1,10 +1,11 @@
 import type { ActivityAction } from '~/domain/activity';
 import {
+  type Alarm,
   type AlarmChanges,
   toFailedAlarm,
   toInactiveAlarm,
 } from '~/domain/alarm';
-import { applyChanges } from '~/domain/alarmChanges';
+import { applyChanges, hasNewTime } from '~/domain/alarmChanges';
 import {
   type AlarmResult,
   type CommandOrigin,
@@ -20,6 +21,19 @@ function getActivityAction({
 }: AlarmChanges): ActivityAction {
   if (enabled === false) return 'disable';
   return enabled && Object.keys(settings).length === 0 ? 'enable' : 'update';
+}
+
+function isEnabledAfter(
+  alarm: Alarm,
+  changes: AlarmChanges,
+  origin?: CommandOrigin,
+): boolean {
+  // A command to move a one-off can arrive after the alarm rang at its old time.
+  const movesElapsedAlarm =
+    origin !== undefined &&
+    alarm.inactiveReason === 'elapsed' &&
+    hasNewTime(changes);
+  return changes.enabled ?? (alarm.enabled || movesElapsedAlarm);
 }
 
 /**
@@ -42,7 +56,7 @@ export function updateAlarm(
     const changedAlarm = {
       ...storedAlarm,
       ...applyChanges(storedAlarm, changes, requestTime),
-      enabled: changes.enabled ?? storedAlarm.enabled,
+      enabled: isEnabledAfter(storedAlarm, changes, origin),
       updatedAt: now.instant,
     };
 

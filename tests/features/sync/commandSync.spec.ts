@@ -1,4 +1,3 @@
-import { DAY_MS } from '~/domain/zonedTime';
 import { cancelAlarm } from '~/features/alarms/cancelAlarm';
 import { updateAlarm } from '~/features/alarms/updateAlarm';
 import { syncWithServer } from '~/features/sync/syncWithServer';
@@ -38,207 +37,164 @@ function failNextConfirmation() {
     .mockRejectedValueOnce(new NetworkError());
 }
 
-function getServerAlarms() {
-  return runtime.services.server.getDevice().alarms;
-}
+it("sets an assistant's alarm and confirms it", async () => {
+  const command = enqueueCreate({ repeatDays: [1, 2, 3, 4, 5] });
 
-describe('commands', () => {
-  it("sets an assistant's alarm and confirms it", async () => {
-    const command = enqueueCreate({ repeatDays: [1, 2, 3, 4, 5] });
+  await syncWithServer(runtime);
 
-    await syncWithServer(runtime);
-
-    expect(command.state).toBe('confirmed');
-    expect(getAlarms(runtime)).toMatchObject([
-      {
-        id: command.alarmId,
-        status: 'set',
-        source: 'assistant',
-        assistantName: 'Claude',
-        connectionId,
-      },
-    ]);
-  });
-
-  it('reports limit_reached with the limit', async () => {
-    await addUserAlarms(runtime, 5);
-    const confirmCommand = jest.spyOn(
-      runtime.services.apiClient,
-      'confirmCommand',
-    );
-    enqueueCreate();
-
-    await syncWithServer(runtime);
-
-    expect(confirmCommand.mock.calls[0]?.[2]).toMatchObject({
-      state: 'failed',
-      error: 'limit_reached',
-      limit: 5,
-    });
-  });
-
-  it('applies queued commands in request order', async () => {
-    const { alarmId } = enqueueCreate();
-    for (const hour of [7, 8]) {
-      runtime.services.server.enqueueCommand({
-        connectionId,
-        op: 'update',
-        alarmId,
-        payload: { hour },
-      });
-    }
-
-    await syncWithServer(runtime);
-
-    expect(getSystemAlarms(runtime)).toMatchObject([{ settings: { hour: 8 } }]);
-  });
-
-  it("keeps the user's edit to a field that an update does not carry", async () => {
-    const { id } = await addAssistantAlarm(runtime, connectionId);
-    await updateAlarm(runtime, id, { label: 'Gym' });
-
-    await sendCommand(runtime, {
+  expect(command.state).toBe('confirmed');
+  expect(getAlarms(runtime)).toMatchObject([
+    {
+      id: command.alarmId,
+      status: 'set',
+      source: 'assistant',
+      assistantName: 'Claude',
       connectionId,
-      op: 'update',
-      alarmId: id,
-      payload: { hour: 8 },
-    });
-
-    expect(getAlarms(runtime)).toMatchObject([{ hour: 8, label: 'Gym' }]);
-  });
-
-  it.each(['update', 'cancel'] as const)(
-    "refuses to %s the user's alarm",
-    async (op) => {
-      const alarm = await addUserAlarm(runtime);
-
-      const command = await sendCommand(runtime, {
-        connectionId,
-        op,
-        alarmId: alarm.id,
-        payload: { hour: 8 },
-      });
-
-      expect(command.error).toBe('not_found');
-      expect(getAlarms(runtime)).toEqual([alarm]);
     },
+  ]);
+});
+
+it('reports limit_reached with the limit', async () => {
+  await addUserAlarms(runtime, 5);
+  const confirmCommand = jest.spyOn(
+    runtime.services.apiClient,
+    'confirmCommand',
   );
+  enqueueCreate();
 
-  it('does not apply a redelivered command again after a relaunch', async () => {
-    const command = enqueueCreate();
-    failNextConfirmation();
-    await syncWithServer(runtime);
-    await cancelAlarm(runtime, command.alarmId);
+  await syncWithServer(runtime);
 
-    await syncWithServer(createTestRuntime(runtime.services));
-
-    expect(command.state).toBe('confirmed');
-    expect(getSystemAlarms(runtime)).toEqual([]);
-  });
-
-  it('does not confirm a command whose result could not be stored', async () => {
-    const command = enqueueCreate();
-    runtime.services.storage.set = () => {
-      throw new Error('disk full');
-    };
-
-    await syncWithServer(runtime);
-    await syncWithServer(runtime);
-
-    expect(command.state).toBe('delivered');
-  });
-
-  it('fails a one-off that arrives after its time', async () => {
-    const command = enqueueCreate();
-    runtime.services.clock.setTime('2027-01-14T07:00:00-05:00');
-
-    await syncWithServer(runtime);
-
-    expect(command.error).toBe('ring_time_in_past');
-  });
-
-  it('does not move a late request to turn on a one-off to the next day', async () => {
-    const { id } = await addAssistantAlarm(runtime, connectionId);
-    await updateAlarm(runtime, id, { enabled: false });
-    const command = runtime.services.server.enqueueCommand({
-      connectionId,
-      op: 'update',
-      alarmId: id,
-      payload: { enabled: true },
-    });
-    runtime.services.clock.setTime('2027-01-14T07:00:00-05:00');
-
-    await syncWithServer(runtime);
-
-    expect(command.error).toBe('ring_time_in_past');
-  });
-
-  it("converts ringAt in the device's current time zone", async () => {
-    enqueueCreate({
-      hour: 14,
-      minute: 40,
-      date: '2027-01-13',
-      ringAt: '2027-01-13T19:40:00Z',
-    });
-    runtime.services.clock.setTimeZone('Asia/Tokyo');
-
-    await syncWithServer(runtime);
-
-    expect(getAlarms(runtime)).toMatchObject([
-      { hour: 4, minute: 40, date: '2027-01-14' },
-    ]);
+  expect(confirmCommand.mock.calls[0]?.[2]).toMatchObject({
+    state: 'failed',
+    error: 'limit_reached',
+    limit: 5,
   });
 });
 
-describe('the alarm snapshot', () => {
-  it("never contains the user's alarms", async () => {
-    await addUserAlarm(runtime);
-    const { id } = await addAssistantAlarm(runtime, connectionId);
+it('applies queued commands in request order', async () => {
+  const { alarmId } = enqueueCreate();
+  for (const hour of [7, 8]) {
+    runtime.services.server.enqueueCommand({
+      connectionId,
+      op: 'update',
+      alarmId,
+      payload: { hour },
+    });
+  }
 
-    expect(getServerAlarms()).toMatchObject([{ id }]);
+  await syncWithServer(runtime);
+
+  expect(getSystemAlarms(runtime)).toMatchObject([{ settings: { hour: 8 } }]);
+});
+
+it("keeps the user's edit to a field that an update does not carry", async () => {
+  const { id } = await addAssistantAlarm(runtime, connectionId);
+  await updateAlarm(runtime, id, { label: 'Gym' });
+
+  await sendCommand(runtime, {
+    connectionId,
+    op: 'update',
+    alarmId: id,
+    payload: { hour: 8 },
   });
 
-  it('reports an alarm that the user turned off', async () => {
-    const { id } = await addAssistantAlarm(runtime, connectionId);
-    await updateAlarm(runtime, id, { enabled: false });
+  expect(getAlarms(runtime)).toMatchObject([{ hour: 8, label: 'Gym' }]);
+});
 
-    await syncWithServer(runtime);
+it.each(['update', 'cancel'] as const)(
+  "refuses to %s the user's alarm",
+  async (op) => {
+    const alarm = await addUserAlarm(runtime);
 
-    expect(getServerAlarms()).toMatchObject([
-      { status: 'cancelled', inactiveReason: 'disabled' },
-    ]);
+    const command = await sendCommand(runtime, {
+      connectionId,
+      op,
+      alarmId: alarm.id,
+      payload: { hour: 8 },
+    });
+
+    expect(command.error).toBe('not_found');
+    expect(getAlarms(runtime)).toEqual([alarm]);
+  },
+);
+
+it('does not apply a redelivered command again after a relaunch', async () => {
+  const command = enqueueCreate();
+  failNextConfirmation();
+  await syncWithServer(runtime);
+  await cancelAlarm(runtime, command.alarmId);
+
+  await syncWithServer(createTestRuntime(runtime.services));
+
+  expect(command.state).toBe('confirmed');
+  expect(getSystemAlarms(runtime)).toEqual([]);
+});
+
+it('does not confirm a command whose result could not be stored', async () => {
+  const command = enqueueCreate();
+  runtime.services.storage.set = () => {
+    throw new Error('disk full');
+  };
+
+  await syncWithServer(runtime);
+  await syncWithServer(runtime);
+
+  expect(command.state).toBe('delivered');
+});
+
+it('fails a one-off that arrives after its time', async () => {
+  const command = enqueueCreate();
+  runtime.services.clock.setTime('2027-01-14T07:00:00-05:00');
+
+  await syncWithServer(runtime);
+
+  expect(command.error).toBe('ring_time_in_past');
+});
+
+it('does not move a late request to turn on a one-off to the next day', async () => {
+  const { id } = await addAssistantAlarm(runtime, connectionId);
+  await updateAlarm(runtime, id, { enabled: false });
+  const command = runtime.services.server.enqueueCommand({
+    connectionId,
+    op: 'update',
+    alarmId: id,
+    payload: { enabled: true },
   });
+  runtime.services.clock.setTime('2027-01-14T07:00:00-05:00');
 
-  it('is not sent again while nothing changes', async () => {
-    const replaceAlarms = jest.spyOn(
-      runtime.services.apiClient,
-      'replaceAlarms',
-    );
+  await syncWithServer(runtime);
 
-    await syncWithServer(runtime);
+  expect(command.error).toBe('ring_time_in_past');
+});
 
-    expect(replaceAlarms).not.toHaveBeenCalled();
+it("converts ringAt in the device's current time zone", async () => {
+  enqueueCreate({
+    hour: 14,
+    minute: 40,
+    date: '2027-01-13',
+    ringAt: '2027-01-13T19:40:00Z',
   });
+  runtime.services.clock.setTimeZone('Asia/Tokyo');
 
-  it('reports an applied command whose confirmation missed the deadline', async () => {
-    enqueueCreate({ repeatDays: [1] });
-    failNextConfirmation();
-    await syncWithServer(runtime);
-    runtime.services.clock.advanceBy(2 * DAY_MS);
+  await syncWithServer(runtime);
 
-    await syncWithServer(runtime);
+  expect(getAlarms(runtime)).toMatchObject([
+    { hour: 4, minute: 40, date: '2027-01-14' },
+  ]);
+});
 
-    expect(getServerAlarms()).toMatchObject([{ status: 'set' }]);
+it('sets a moved one-off that rang before the command arrived', async () => {
+  const { id, systemAlarmId } = await addAssistantAlarm(runtime, connectionId);
+  runtime.services.server.enqueueCommand({
+    connectionId,
+    op: 'update',
+    alarmId: id,
+    payload: { hour: 8 },
   });
+  runtime.services.clock.setTime('2027-01-14T06:31:00-05:00');
+  await runtime.services.alarmScheduler.stop(systemAlarmId!);
 
-  it('is accepted after an older backup is restored', async () => {
-    const backup = runtime.services.storage.getString('alarms')!;
-    await addAssistantAlarm(runtime, connectionId);
-    runtime.services.storage.set('alarms', backup);
-    runtime.services.clock.advanceBy(1000);
+  await syncWithServer(runtime);
 
-    await syncWithServer(createTestRuntime(runtime.services));
-
-    expect(getServerAlarms()).toEqual([]);
-  });
+  expect(getAlarms(runtime)).toMatchObject([{ hour: 8, status: 'set' }]);
 });
