@@ -5,12 +5,16 @@ import {
 } from 'expo-audio';
 
 import type { AlarmKind } from '~/domain/alarm';
+import {
+  type Instrument,
+  INSTRUMENT_BY_KIND,
+} from '~/domain/melodies/melodies';
 import type { SoundPlayer } from '~/services/soundPlayer';
 
-const PREVIEW_SOURCES: Record<AlarmKind, number> = {
-  wake: require('../../../assets/sounds/piano_preview.wav'),
-  leave: require('../../../assets/sounds/marimba_preview.wav'),
-  headsup: require('../../../assets/sounds/chime_preview.wav'),
+const PREVIEW_SOURCES: Record<Instrument, number> = {
+  piano: require('../../../assets/sounds/piano_preview.wav'),
+  marimba: require('../../../assets/sounds/marimba_preview.wav'),
+  chime: require('../../../assets/sounds/chime_preview.wav'),
 };
 
 export function createDeviceSoundPlayer(): SoundPlayer {
@@ -24,7 +28,7 @@ export function createDeviceSoundPlayer(): SoundPlayer {
 
   async function playPreview(kind: AlarmKind): Promise<void> {
     stop();
-    const player = createAudioPlayer(PREVIEW_SOURCES[kind]);
+    const player = createAudioPlayer(PREVIEW_SOURCES[INSTRUMENT_BY_KIND[kind]]);
     currentPlayer = player;
     // Speech recognition changes the audio session, so the mode is set each time.
     await setAudioModeAsync({
