@@ -1,11 +1,13 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { Fragment, type ReactElement, useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { App } from '~/App';
 import { PreviewDialogHost } from '~dev/preview/PreviewDialogHost';
-import type { ScenarioRuntime } from '~dev/scenarios/scenario';
 import { ScenarioIndex } from '~dev/scenarios/ScenarioIndex';
-import { SCENARIOS } from '~dev/scenarios/scenarioRegistry';
-import { startScenario } from '~dev/scenarios/startScenario';
+import {
+  activeScenarioStore,
+  scenarioPlayer,
+} from '~dev/scenarios/scenarioPlayer';
 
 /** Renders the app in the scenario called `name`, or the index if there is none. */
 export function ScenarioPreview({
@@ -13,21 +15,20 @@ export function ScenarioPreview({
 }: {
   name: string;
 }): ReactElement | null {
-  const scenario = SCENARIOS.find((candidate) => candidate.name === name);
-  const [runtime, setRuntime] = useState<ScenarioRuntime | null>(null);
+  const isKnownName = scenarioPlayer.scenarioNames.includes(name);
+  const scenario = useStore(activeScenarioStore);
 
   useEffect(() => {
-    if (scenario) startScenario(scenario).then(setRuntime, console.error);
-  }, [scenario]);
+    if (isKnownName) void scenarioPlayer.startScenario(name);
+  }, [isKnownName, name]);
 
-  if (!scenario) return <ScenarioIndex />;
-  if (!runtime) return null;
+  if (!scenario) return isKnownName ? null : <ScenarioIndex />;
 
-  const { routes } = scenario;
+  const { routes, runtime } = scenario;
   return (
-    <>
+    <Fragment key={scenario.name}>
       <App runtime={runtime} initialNavigationState={routes && { routes }} />
       <PreviewDialogHost dialog={runtime.services.dialog} />
-    </>
+    </Fragment>
   );
 }

@@ -36,13 +36,20 @@ export type Scenario = {
   expectedError?: RegExp;
 };
 
+/** A callback cannot leave the page, so its step carries the index for `runCallback`. */
+export type SerializedStep = InteractionStep | { callbackIndex: number };
+
 /** What the page exposes to the screenshot runner. */
-export type ScenarioBridge = Pick<Scenario, 'expectedError'> & {
-  /** A callback cannot be serialized, so its step carries the index for `runCallback`. */
-  steps: (InteractionStep | { callbackIndex: number })[];
+export type ScenarioPlayer = {
+  scenarioNames: string[];
+  simulateFontScale(fontScale: number): void;
+  /** Mounts the app on new fakes, and resolves to the steps that the caller must perform. */
+  startScenario(
+    name: string,
+  ): Promise<{ expectedError?: RegExp; steps: SerializedStep[] }>;
   runCallback(index: number): Promise<void>;
 };
 
 declare global {
-  var scenarioBridge: ScenarioBridge;
+  var scenarioPlayer: ScenarioPlayer;
 }

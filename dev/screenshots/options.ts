@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 export type Display = {
+  name: string;
   viewport: { width: number; height: number };
   insets: { top: number; bottom: number };
 };
@@ -11,37 +12,37 @@ export type ScreenshotOptions = {
   url: string | undefined;
   displays: Display[];
   colorSchemes: ('light' | 'dark')[];
-  /** Undefined for the default text size. */
-  fontScale: string | undefined;
+  fontScale: number;
 };
 
-const DISPLAYS: Record<string, Display> = {
-  '390x844': {
+const DISPLAYS: Display[] = [
+  {
+    name: '390x844',
     viewport: { width: 390, height: 844 },
     insets: { top: 47, bottom: 34 },
   },
-  '320x568': {
+  {
+    name: '320x568',
     viewport: { width: 320, height: 568 },
     insets: { top: 20, bottom: 0 },
   },
-};
+];
 
-const COLOR_SCHEMES = { light: 'light', dark: 'dark' } as const;
-
-/** Returns the choice called `key`, or every choice if `key` is undefined. */
-function selectChoices<Choice>(
+/** Returns the choice that equals `value`, or every choice if `value` is undefined. */
+function selectChoices<Choice extends string>(
   optionName: string,
-  choices: Record<string, Choice>,
-  key: string | undefined,
+  choices: Choice[],
+  value: string | undefined,
 ): Choice[] {
-  if (key === undefined) return Object.values(choices);
-  const choice = choices[key];
-  if (!choice) {
+  const selection = choices.filter(
+    (choice) => value === undefined || choice === value,
+  );
+  if (selection.length === 0) {
     throw new Error(
-      `--${optionName} must be ${Object.keys(choices).join(' or ')}, got ${key}`,
+      `--${optionName} must be ${choices.join(' or ')}, got ${value}`,
     );
   }
-  return [choice];
+  return selection;
 }
 
 export function parseOptions(): ScreenshotOptions {
@@ -51,14 +52,25 @@ export function parseOptions(): ScreenshotOptions {
       url: { type: 'string' },
       size: { type: 'string' },
       scheme: { type: 'string' },
-      'font-scale': { type: 'string' },
+      'font-scale': { type: 'string', default: '1' },
     },
   });
+  const sizes = selectChoices(
+    'size',
+    DISPLAYS.map(({ name }) => name),
+    values.size,
+  );
+  const fontScale = Number(values['font-scale']);
+  if (!(fontScale > 0)) {
+    throw new Error(
+      `--font-scale must be a positive number, got ${values['font-scale']}`,
+    );
+  }
   return {
     nameFilter: new RegExp(positionals.join('|')),
     url: values.url,
-    displays: selectChoices('size', DISPLAYS, values.size),
-    colorSchemes: selectChoices('scheme', COLOR_SCHEMES, values.scheme),
-    fontScale: values['font-scale'],
+    displays: DISPLAYS.filter(({ name }) => sizes.includes(name)),
+    colorSchemes: selectChoices('scheme', ['light', 'dark'], values.scheme),
+    fontScale,
   };
 }

@@ -24,10 +24,8 @@ export function exportPreview(): string {
   return outputDirectory;
 }
 
-/** Serves `directory` on a free loopback port. */
-export async function servePreview(
-  directory: string,
-): Promise<{ url: string; close(): void }> {
+/** Serves `directory` on a free loopback port until the process exits, and returns its URL. */
+export async function servePreview(directory: string): Promise<string> {
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url ?? '/', 'http://127.0.0.1');
     readFile(
@@ -37,7 +35,7 @@ export async function servePreview(
       () => response.writeHead(404).end(),
     );
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
   const { port } = server.address() as AddressInfo;
-  return { url: `http://127.0.0.1:${port}`, close: () => server.close() };
+  return `http://127.0.0.1:${port}`;
 }

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import type { ScenarioBridge, StepTarget } from '~dev/scenarios/scenario';
+import type { SerializedStep, StepTarget } from '~dev/scenarios/scenario';
 
 const SWIPE_DISTANCE = 110;
 
@@ -24,10 +24,7 @@ async function swipeLeft(page: Page, locator: Locator): Promise<void> {
   await page.mouse.up();
 }
 
-export function performStep(
-  page: Page,
-  step: ScenarioBridge['steps'][number],
-): Promise<void> {
+export function performStep(page: Page, step: SerializedStep): Promise<void> {
   if ('tap' in step) return locateTarget(page, step.tap).click();
   if ('type' in step) return locateTarget(page, step.into).fill(step.type);
   if ('swipeLeft' in step)
@@ -40,7 +37,7 @@ export function performStep(
   if ('waitFor' in step) return locateTarget(page, step.waitFor).waitFor();
   if ('waitMs' in step) return page.waitForTimeout(step.waitMs);
   return page.evaluate(
-    (index) => scenarioBridge.runCallback(index),
+    (index) => scenarioPlayer.runCallback(index),
     step.callbackIndex,
   );
 }

@@ -1,67 +1,88 @@
-import { type BrowserContext, chromium } from '@playwright/test';
+import { type Browser, chromium, type Page } from '@playwright/test';
 
 import { findChromiumPath } from '~dev/chromium';
 import {
   captureScenario,
   OUTPUT_DIRECTORY,
 } from '~dev/screenshots/captureScenario';
-import { parseOptions, type ScreenshotOptions } from '~dev/screenshots/options';
+import {
+  type Display,
+  parseOptions,
+  type ScreenshotOptions,
+} from '~dev/screenshots/options';
 import { exportPreview, servePreview } from '~dev/screenshots/previewExport';
 
-async function listScenarioNames(context: BrowserContext): Promise<string[]> {
-  const page = await context.newPage();
+// A dev server bundles the app on the first request.
+const NAVIGATION_TIMEOUT_MS = 180_000;
+
+async function openPreview(
+  browser: Browser,
+  url: string,
+  { insets, viewport }: Display,
+): Promise<Page> {
+  const page = await browser.newPage({
+    viewport,
+    deviceScaleFactor: 2,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // Disconnects Fast Refresh, so that an edit cannot reload the page during a run.
+  await page.routeWebSocket(/.*/, () => {});
+
   page.on('pageerror', console.error);
-  await page.goto('/?scenario=index');
-  const list = page.getByRole('list', { name: 'Scenarios' });
-  await list.waitFor();
-  const names = await list.getByRole('link').allTextContents();
-  await page.close();
-  return names;
+  await page.goto(new URL('/?scenario=index', url).href, {
+    timeout: NAVIGATION_TIMEOUT_MS,
+  });
+  await page.getByRole('list', { name: 'Scenarios' }).waitFor();
+  return page.off('pageerror', console.error);
 }
 
-/** Returns the number of errors. */
 async function captureScenarios(
-  context: BrowserContext,
+  page: Page,
+  display: Display,
   options: ScreenshotOptions,
-): Promise<number> {
-  const { displays, nameFilter } = options;
-  const names = (await listScenarioNames(context)).filter((name) =>
-    nameFilter.test(name),
-  );
+): Promise<void> {
+  const { fontScale, nameFilter } = options;
+  const allNames = await page.evaluate(() => scenarioPlayer.scenarioNames);
+  const names = allNames.filter((name) => nameFilter.test(name));
   if (names.length === 0)
     throw new Error(`no scenario name matches ${nameFilter}`);
-
-  let errorCount = 0;
-  for (const name of names) {
-    const errorsByDisplay = await Promise.all(
-      displays.map((display) =>
-        captureScenario(context, name, display, options),
-      ),
+  if (fontScale !== 1) {
+    await page.evaluate(
+      (scale) => scenarioPlayer.simulateFontScale(scale),
+      fontScale,
     );
-    const errors = new Set(errorsByDisplay.flat());
-    console.log(`${errors.size === 0 ? 'ok  ' : 'FAIL'} ${name}`);
-    errors.forEach((error) => console.error(`     ${error}`));
-    errorCount += errors.size;
   }
-  return errorCount;
+
+  for (const name of names) {
+    const errors = await captureScenario(page, name, display, options);
+    console.log(
+      `${errors.length === 0 ? 'ok  ' : 'FAIL'} ${name} ${display.name}`,
+    );
+    for (const error of new Set(errors)) {
+      console.error(`     ${error}`);
+      process.exitCode = 1;
+    }
+  }
 }
 
 async function takeScreenshots(options: ScreenshotOptions): Promise<void> {
-  const server = options.url ? null : await servePreview(exportPreview());
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const url = options.url ?? (await servePreview(exportPreview()));
+  // Without a GPU, software compositing is much faster than Chromium's GPU emulation.
+  const browser = await chromium.launch({
+    executablePath: findChromiumPath(),
+    args: ['--disable-gpu'],
+  });
   try {
-    const context = await browser.newContext({
-      baseURL: options.url ?? server?.url,
-      colorScheme: options.colorSchemes[0],
-      deviceScaleFactor: 2,
-      permissions: ['clipboard-read', 'clipboard-write'],
-    });
-    const errorCount = await captureScenarios(context, options);
+    for (const display of options.displays) {
+      const page = await openPreview(browser, url, display);
+      await captureScenarios(page, display, options);
+      await page.close();
+    }
     console.log(`Screenshots are in ${OUTPUT_DIRECTORY}/`);
-    if (errorCount > 0) process.exitCode = 1;
   } finally {
     await browser.close();
-    server?.close();
   }
 }
 
