@@ -69,6 +69,11 @@ export const ROOM_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'room-new-alarm',
+    arrange: (runtime) => addAlarm(runtime, WAKE_ALARM),
+    steps: [{ run: (runtime) => addAlarm(runtime, TRAIN_ALARM) }],
+  },
+  {
     name: 'room-preview',
     arrange: addSampleAlarms,
     steps: [{ tap: 'Play the marimba' }],

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import type { Alarm } from '~/domain/alarm';
+import { useRingingAlarm } from '~/features/ringing/useRingingAlarm';
 import type { CharacterPose } from '~/features/room/character/poses';
 import type { Size } from '~/features/room/drawing/artwork';
 import { EmptyHint } from '~/features/room/EmptyHint';
@@ -29,6 +30,8 @@ export function RoomContent({
   const lighting = useLighting();
   const newAlarmIds = useNewAlarmIds(alarms);
   const { timeline, playPreview } = usePreview();
+  // The Ringing overlay covers the room without taking the navigation focus.
+  const isCovered = useRingingAlarm() !== null;
 
   function getPose(): CharacterPose {
     if (isListening) return 'listening';
@@ -44,6 +47,7 @@ export function RoomContent({
         lighting={lighting}
         pose={getPose()}
         timeline={timeline}
+        isPaused={isCovered}
       />
       <Shelf
         alarms={alarms}

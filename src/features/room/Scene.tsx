@@ -31,7 +31,7 @@ function getHangingChimeTransform({
   chimeOpacity,
 }: CharacterFrame): SpriteTransform {
   'worklet';
-  return { opacity: 1 - chimeOpacity };
+  return { opacity: 1 - Math.round(chimeOpacity) };
 }
 
 type Props = {
@@ -40,6 +40,7 @@ type Props = {
   /** The character's pose while there is no `timeline`. */
   pose: CharacterPose;
   timeline: Timeline | null;
+  isPaused?: boolean;
 };
 
 /** The decorative part of the room: the scenery, the instruments and the character. */
@@ -48,10 +49,11 @@ export const Scene = memo(function Scene({
   lighting,
   pose,
   timeline,
+  isPaused,
 }: Props): ReactElement {
   const instrument = timeline?.instrument;
   const activity = instrument ?? pose;
-  const clock = useAnimationClock();
+  const clock = useAnimationClock(isPaused);
   const playback = usePlayback(clock, timeline);
   const frame = useCharacterFrame(clock, {
     key: activity,

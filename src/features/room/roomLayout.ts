@@ -20,7 +20,7 @@ export type SceneLayout = {
   piano: Point;
   marimba: Point;
   window: Point;
-  picture: Point;
+  picture: Point | null;
   character: Placement;
 };
 
@@ -32,20 +32,24 @@ export type RoomLayout = {
 
 const ARTWORK_WIDTH = 360;
 const MAX_SHELF_SCALE = 1.15;
-const SHELF_OBJECT_HEIGHT = 82;
-const SHELF_CAPTION_HEIGHT = 34;
+const SHELF_OBJECT_HEIGHT = 84;
+const SHELF_CAPTION_HEIGHT = 38;
 const COMPACT_SCENE_HEIGHT = 250;
 const FULL_SCENE_HEIGHT = 355;
-const GARLAND_HEIGHT = 40;
+const GARLAND_HEIGHT = 30;
 const WINDOW_TOP = -224;
 
+// Wider than the artwork, so that no other instrument is cut by the edge of a close-up.
+const CLOSE_UP_ROOM_WIDTH = 380;
 const CLOSE_UP_MIN_SIZE = { width: 236, height: 230 };
 const CLOSE_UP_CENTERS: Record<Instrument, Point> = {
   piano: { x: 80, y: -76 },
-  marimba: { x: 290, y: -16 },
-  chime: { x: 130, y: -130 },
+  marimba: { x: 302, y: -24 },
+  chime: { x: 116, y: -126 },
 };
-const CLOSE_UP_MAX_FLOOR_DEPTH = 104;
+const CLOSE_UP_MAX_FLOOR_DEPTH = 72;
+// The character and its rug start below the frame.
+const CLOSE_UP_ENTRANCE = { x: 190, y: 110, scale: 1 };
 
 /** `expansion` runs from 0, a low wall and a shallow floor, to 1, the full artwork. */
 function arrangeFurniture(
@@ -62,15 +66,15 @@ function arrangeFurniture(
     marimba: { x: 228 + 0.9 * extraWidth, y: expand(-26, -8) },
     window: {
       x: 264 + 0.62 * extraWidth,
-      y: expand(-41, -81) - 0.08 * extraHeight,
+      y: expand(-41, -81),
     },
     picture: {
       x: 108 + 0.14 * extraWidth,
-      y: expand(-158, -186) - 0.1 * extraHeight,
+      y: expand(-158, -186) - 0.04 * extraHeight,
     },
     character: {
       x: 168 + 0.5 * extraWidth,
-      y: expand(44, 94) + 0.2 * extraHeight,
+      y: expand(44, 94) + 0.17 * extraHeight,
       scale: expand(1.2, 1.08) + 0.001 * extraHeight,
     },
   };
@@ -95,8 +99,8 @@ export function getRoomLayout({ width, height }: Size): RoomLayout {
   );
   const scale = Math.min(widthScale, sceneHeight / requiredHeight);
   const extraHeight = sceneHeight / scale - requiredHeight;
-  const floorDepth = interpolateLinear(64, 128, expansion) + 0.3 * extraHeight;
-  const ceilingGap = 0.46 * extraHeight;
+  const floorDepth = interpolateLinear(64, 128, expansion) + 0.26 * extraHeight;
+  const ceilingGap = 0.56 * extraHeight;
 
   return {
     shelf: {
@@ -130,13 +134,13 @@ export function getCloseUpLayout(
   const width = size.width / scale;
   const height = size.height / scale;
   const center = CLOSE_UP_CENTERS[instrument];
-  const x = Math.max(
-    0,
-    Math.min(center.x - width / 2, ARTWORK_WIDTH + 16 - width),
-  );
+  const x = Math.max(0, center.x - width / 2);
   const y = Math.min(center.y - height / 2, CLOSE_UP_MAX_FLOOR_DEPTH - height);
   return {
-    ...arrangeFurniture(Math.max(width, ARTWORK_WIDTH), 1, 0),
+    ...arrangeFurniture(Math.max(width, CLOSE_UP_ROOM_WIDTH), 1, 0),
+    // The floating notes need a plain wall behind them.
+    picture: null,
+    character: CLOSE_UP_ENTRANCE,
     scale,
     viewport: { x, y, width, height },
     hasGarland: WINDOW_TOP - y >= GARLAND_HEIGHT,

@@ -17,7 +17,7 @@ import { useReduceMotion } from '~/hooks/useReduceMotion';
 export type AnimationClock = {
   /** Unix time in seconds, updated on every frame while `isRunning`. */
   seconds: DerivedValue<number>;
-  /** False while the screen is unfocused or Reduce Motion is on. */
+  /** False while paused, while the screen is unfocused, and under Reduce Motion. */
   isRunning: boolean;
 };
 
@@ -38,10 +38,10 @@ function useIsScreenFocused(): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-export function useAnimationClock(): AnimationClock {
+export function useAnimationClock(isPaused = false): AnimationClock {
   const isFocused = useIsScreenFocused();
   const isMotionReduced = useReduceMotion();
-  const isRunning = isFocused && !isMotionReduced;
+  const isRunning = isFocused && !isPaused && !isMotionReduced;
   const seconds = useSharedValue(() => Date.now() / 1000);
 
   // Frame timestamps pause while the device sleeps, but the alarm sound does not.

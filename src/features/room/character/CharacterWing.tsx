@@ -29,7 +29,7 @@ export function CharacterWing({ side, frame, children }: Props): ReactElement {
       side === 'left' ? value.leftWingAngle : value.rightWingAngle;
     return {
       rotation: MALLET_ROTATION_RATIO * wingAngle,
-      opacity: value.malletOpacity,
+      opacity: Math.round(value.malletOpacity),
     };
   };
 

@@ -23,8 +23,8 @@ export function SleepSymbols({ seconds }: Props): ReactElement[] {
         const progress = (value / PERIOD_SECONDS + phase) % 1;
         const scale = 0.5 + 0.6 * progress;
         return {
-          x: -38 - 16 * progress + 3 * getSine(progress, 0.7),
-          y: -96 - 42 * progress,
+          x: 40 + 18 * progress + 3 * getSine(progress, 0.7),
+          y: -110 - 34 * progress,
           rotation: -10,
           scaleX: scale,
           scaleY: scale,

@@ -68,7 +68,10 @@ export function getChimeTransform({
   chimeOpacity,
 }: CharacterFrame): SpriteTransform {
   'worklet';
-  return { rotation: rightWingAngle + chimeAngle, opacity: chimeOpacity };
+  return {
+    rotation: rightWingAngle + chimeAngle,
+    opacity: Math.round(chimeOpacity),
+  };
 }
 
 export function getSoundWavesTransform({

@@ -19,6 +19,7 @@ import type { Playback, Strike } from '~/features/room/instruments/playback';
 import type { SceneLayout } from '~/features/room/roomLayout';
 
 const MARIMBA_CHARACTER_SCALE = 0.78;
+const MARIMBA_RAIL_SLOPE = 0.08;
 const MALLET_REST_ANGLE = 26;
 
 function getSecondsSinceStrike({
@@ -56,7 +57,7 @@ function getPianoFrame(playback: Playback, piano: Point): CharacterFrame {
       piano.x +
       getPianoKeyX(lastStrike.keyIndex + keyDistance * approachProgress),
     y: piano.y + 72,
-    scale: 0.62,
+    scale: 0.68,
     hopHeight: hop * (13 + 3.5 * Math.abs(keyDistance)),
     stretch: 2 * frame.stretch + 0.05 * hop,
     bodyAngle: 8 * hop * Math.sign(keyDistance),
@@ -92,13 +93,16 @@ function getMarimbaFrame(playback: Playback, marimba: Point): CharacterFrame {
   'worklet';
   const fromX = getMarimbaCharacterX(playback.lastStrike);
   const toX = getMarimbaCharacterX(playback.nextStrike);
+  const offsetX = interpolateLinear(
+    fromX,
+    toX,
+    easeInOut(playback.approachProgress),
+  );
   const hop = getArc(playback.approachProgress);
   return {
     ...getSingingFrame(playback),
-    x:
-      marimba.x +
-      interpolateLinear(fromX, toX, easeInOut(playback.approachProgress)),
-    y: marimba.y - 7,
+    x: marimba.x + offsetX,
+    y: marimba.y - 10 + MARIMBA_RAIL_SLOPE * offsetX,
     scale: MARIMBA_CHARACTER_SCALE,
     hopHeight: 5 * hop,
     bodyAngle: 0.25 * hop * (toX - fromX),

@@ -44,9 +44,11 @@ export const Scenery = memo(function Scenery({
       <Group {...layout.window}>
         <RoomWindow lighting={lighting} seconds={seconds} />
       </Group>
-      <Group {...layout.picture}>
-        <Drawing artwork={applyTint(PICTURE, lighting.ambientTint)} />
-      </Group>
+      {layout.picture && (
+        <Group {...layout.picture}>
+          <Drawing artwork={applyTint(PICTURE, lighting.instrumentTint)} />
+        </Group>
+      )}
       <Group x={piano.x + LAMP_OFFSET_X} y={piano.y}>
         {lighting.isLampOn && <LampGlow />}
         <Drawing artwork={createLampArtwork(lighting.isLampOn)} />

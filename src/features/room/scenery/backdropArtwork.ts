@@ -24,9 +24,17 @@ const RUG: Shape[] = [
   { d: createEllipsePath(0, -2, 70, 15), fill: '#E8977A' },
 ];
 
-// The four window panes, projected onto the floor.
-const WINDOW_PROJECTION =
-  'M-62 22h42l-26 44h-50ZM-14 22h42l-16 44h-51ZM-99 70h51l-25 42q-50-4-26-42ZM-41 70h51q-14 38-76 42Z';
+/** Two shafts of light, one for each column of panes, from the sill to the bottom edge. */
+function createBeamPath({ viewport, window: sill }: SceneLayout): string {
+  const length = viewport.y + viewport.height - sill.y;
+  return [-48, 3]
+    .map((offset) => {
+      const getEndX = (startX: number): number =>
+        sill.x + 1.9 * startX - 0.6 * length;
+      return `M${sill.x + offset} ${sill.y}h45L${getEndX(offset + 45)} ${sill.y + length}H${getEndX(offset)}Z`;
+    })
+    .join('');
+}
 
 function createStripesPath(
   area: Bounds,
@@ -100,8 +108,7 @@ export function createBackdropArtwork(
         lighting.ambientTint,
       ).shapes,
       {
-        d: WINDOW_PROJECTION,
-        transform: `translate(${layout.window.x} 0)`,
+        d: createBeamPath(layout),
         ...lighting.beam,
       },
     ],

@@ -58,7 +58,7 @@ export const ALARM_OBJECTS: Record<AlarmKind, Artwork> = {
     bounds: OBJECT_BOUNDS,
     shapes: [
       {
-        d: 'M-26-8l-7 6M26-8l7 6M0-56v-5M-4-63h8',
+        d: 'M-30-12l-9 10M30-12l9 10M0-56v-5M-4-63h8',
         stroke: '#B5751A',
         strokeWidth: 4.5,
       },
@@ -98,7 +98,7 @@ export const ALARM_OBJECTS: Record<AlarmKind, Artwork> = {
       { d: createRectPath(-42, -48, 84, 39, 3), fill: FACE },
       {
         d: 'M-28-63v8M-14-63v8M0-63v8M14-63v8M28-63v8',
-        stroke: '#D9C4DF',
+        stroke: '#C9A8D2',
         strokeWidth: 4,
       },
     ],
