@@ -20,3 +20,9 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 div:has(> input[role='switch']:checked) > div:nth-child(2) {
   margin-left: -29px !important;
 }
+
+/* A native multiline TextInput grows with its text and has no focus ring. */
+textarea {
+  field-sizing: content;
+  outline: none;
+}

@@ -2,19 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { AppText } from '~/components/AppText';
 import { IconButton } from '~/components/IconButton';
 import { TimeText } from '~/components/TimeText';
 import { formatDuration } from '~/domain/durationFormat';
 import { toWallTime } from '~/domain/zonedTime';
-import { useAlarms } from '~/features/alarms/useAlarms';
 import { AlarmCounter } from '~/features/home/AlarmCounter';
-import { findEarliestRingTime } from '~/features/home/nextRing';
+import { useUpcomingRings } from '~/features/home/useUpcomingRings';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
 import { useNow } from '~/hooks/useNow';
-import { useRuntime } from '~/hooks/useRuntime';
 import { spacing } from '~/theme';
 
 export function HomeHeader({
@@ -26,23 +23,22 @@ export function HomeHeader({
   const paddingTop = Math.max(useSafeAreaInsets().top + spacing.sm, spacing.lg);
   const titleVariant = useCompactWindow() ? 'title' : 'largeTitle';
   const now = useNow();
-  const systemAlarms = useStore(
-    useRuntime().systemStore,
-    (state) => state.systemAlarms,
+  // A pending alarm is not promised until the system accepts it.
+  const nextRing = useUpcomingRings().find(
+    ({ alarm }) => alarm.status === 'set',
   );
-  const ringTime = findEarliestRingTime(useAlarms(), systemAlarms, now);
   const countdownPrefix = isBoringMode ? 'Next in' : 'Rings in';
 
   return (
     <View style={[styles.header, { paddingTop }]}>
       <View style={styles.titleRow}>
-        {isBoringMode || ringTime === null ? (
+        {isBoringMode || !nextRing ? (
           <AppText role="heading" variant={titleVariant}>
             {isBoringMode ? 'Alarms' : 'All quiet'}
           </AppText>
         ) : (
           <TimeText
-            time={toWallTime({ ...now, instant: ringTime })}
+            time={toWallTime({ ...now, instant: nextRing.ringTime })}
             variant={titleVariant}
           />
         )}
@@ -56,9 +52,9 @@ export function HomeHeader({
         </View>
       </View>
       <AppText variant="callout" color="onSurfaceVariant">
-        {ringTime === null
-          ? 'No alarm is set'
-          : `${countdownPrefix} ${formatDuration(ringTime - now.instant)}`}
+        {nextRing
+          ? `${countdownPrefix} ${formatDuration(nextRing.ringTime - now.instant)}`
+          : 'No alarm is set'}
       </AppText>
     </View>
   );

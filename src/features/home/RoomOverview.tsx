@@ -6,10 +6,12 @@ import { AlarmBanners } from '~/features/alarms/components/AlarmBanners';
 import { useAlarms } from '~/features/alarms/useAlarms';
 import { AssistantRow } from '~/features/home/AssistantRow';
 import { LatestActivityRow } from '~/features/home/LatestActivityRow';
+import { useUpcomingRings } from '~/features/home/useUpcomingRings';
 import { Room } from '~/features/room/Room';
 import { spacing } from '~/theme';
 
 const MIN_ROOM_HEIGHT = 220;
+const MAX_SHELF_ALARM_COUNT = 3;
 
 /** Scrolls only if banners or large text leave the room less than its minimum height. */
 export function RoomOverview({
@@ -19,6 +21,9 @@ export function RoomOverview({
 }): ReactElement {
   const navigation = useNavigation();
   const alarms = useAlarms();
+  const shelfAlarms = useUpcomingRings()
+    .slice(0, MAX_SHELF_ALARM_COUNT)
+    .map(({ alarm }) => alarm);
 
   return (
     <ScrollView
@@ -28,7 +33,7 @@ export function RoomOverview({
       <AlarmBanners />
       <View style={styles.room}>
         <Room
-          alarms={alarms}
+          alarms={shelfAlarms}
           isListening={isListening}
           onAlarmPress={(alarmId) =>
             navigation.navigate('AlarmDetail', { alarmId })

@@ -1,0 +1,26 @@
+import { type Alarm, isActive } from '~/domain/alarm';
+import { getNextRingTime } from '~/domain/schedule';
+import type { ZonedTime } from '~/domain/zonedTime';
+import type { SystemAlarm } from '~/services/alarmScheduler';
+
+export type UpcomingRing = { alarm: Alarm; ringTime: number };
+
+/** Returns the next ring of each active alarm, including snoozes, earliest first. */
+export function listUpcomingRings(
+  alarms: Alarm[],
+  systemAlarms: SystemAlarm[],
+  now: ZonedTime,
+): UpcomingRing[] {
+  const snoozeEndsById = new Map<string | null, number | null>(
+    systemAlarms.map(({ id, snoozedUntil }) => [id, snoozedUntil]),
+  );
+
+  return alarms
+    .filter(isActive)
+    .flatMap((alarm) => {
+      const ringTime =
+        snoozeEndsById.get(alarm.systemAlarmId) ?? getNextRingTime(alarm, now);
+      return ringTime === null ? [] : [{ alarm, ringTime }];
+    })
+    .sort((first, second) => first.ringTime - second.ringTime);
+}

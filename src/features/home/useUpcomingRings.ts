@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useAlarms } from '~/features/alarms/useAlarms';
+import {
+  listUpcomingRings,
+  type UpcomingRing,
+} from '~/features/home/upcomingRings';
+import { useNow } from '~/hooks/useNow';
+import { useRuntime } from '~/hooks/useRuntime';
+
+export function useUpcomingRings(): UpcomingRing[] {
+  const alarms = useAlarms();
+  const systemAlarms = useStore(
+    useRuntime().systemStore,
+    (state) => state.systemAlarms,
+  );
+  const now = useNow();
+  return useMemo(
+    () => listUpcomingRings(alarms, systemAlarms, now),
+    [alarms, systemAlarms, now],
+  );
+}
