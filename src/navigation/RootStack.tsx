@@ -11,6 +11,7 @@ import { AlarmDetailScreen } from '~/screens/AlarmDetailScreen';
 import { AlarmsScreen } from '~/screens/AlarmsScreen';
 import { ConnectionsScreen } from '~/screens/ConnectionsScreen';
 import { DiagnosticsScreen } from '~/screens/DiagnosticsScreen';
+import { HomeScreen } from '~/screens/HomeScreen';
 import { OnboardingScreen } from '~/screens/OnboardingScreen';
 import { PairScreen } from '~/screens/PairScreen';
 import { PrivacyScreen } from '~/screens/PrivacyScreen';
@@ -47,6 +48,7 @@ export function RootStack({ initialRouteName }: Props): ReactElement {
       screenOptions={DEFAULT_OPTIONS}
     >
       <Stack.Group screenOptions={{ title: 'Bellwren', headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       </Stack.Group>
       <Stack.Screen
