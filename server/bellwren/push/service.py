@@ -8,10 +8,10 @@ from uuid import UUID
 from celery import Task, shared_task
 from flask import current_app
 from kombu.exceptions import OperationalError
-from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy import func, select, update
 
 from bellwren.clock import get_current_time
-from bellwren.commands.models import COMMAND_LIFETIME, Command
+from bellwren.commands.models import COMMAND_LIFETIME, IS_UNCONFIRMED, Command
 from bellwren.database import begin_transaction
 from bellwren.devices.models import Device, Platform
 from bellwren.push.gateway import InvalidPushTokenError, Push, PushGateway, TemporaryPushError
@@ -52,19 +52,13 @@ def publish_push_task(device_id: UUID) -> None:
         logger.warning("Push to device %s is left to repeat_pushes: %s", device_id, error)
 
 
-def build_unconfirmed_condition() -> ColumnElement[bool]:
-    return and_(
-        Command.finished_at.is_(None), Command.requested_at > get_current_time() - COMMAND_LIFETIME
-    )
-
-
 @shared_task(bind=True, max_retries=MAX_RETRY_COUNT)
 def send_push(task: "Task[[UUID], None]", device_id: UUID) -> None:
     with begin_transaction() as session:
         device = session.get(Device, device_id)
         last_requested_at = session.scalar(
             select(func.max(Command.requested_at)).where(
-                Command.device_id == device_id, build_unconfirmed_condition()
+                Command.device_id == device_id, IS_UNCONFIRMED
             )
         )
     if device is None or device.push_token is None or last_requested_at is None:
@@ -107,7 +101,7 @@ def repeat_pushes() -> None:
             statement = (
                 update(Command)
                 .where(
-                    build_unconfirmed_condition(),
+                    IS_UNCONFIRMED,
                     Command.requested_at <= get_current_time() - delay,
                     Command.push_count < push_count,
                 )
