@@ -1,5 +1,6 @@
 import { API_PORT, buildDevEnvironment } from '~dev/cli/devSettings';
 import { assertPortFree, type Service } from '~dev/cli/supervisor';
+import { getLoopbackUrl } from '~dev/stack/ports';
 import {
   buildApiOptions,
   buildCeleryOptions,
@@ -13,7 +14,10 @@ export async function prepareServerServices(): Promise<Service[]> {
   const environment = buildDevEnvironment();
   await prepareStorage(environment);
   return [
-    { ...buildApiOptions(environment), isReady: () => isApiHealthy(API_PORT) },
+    {
+      ...buildApiOptions(environment),
+      isReady: () => isApiHealthy(getLoopbackUrl(API_PORT)),
+    },
     buildCeleryOptions('worker', environment),
     buildCeleryOptions('beat', environment),
   ];

@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 
-import { listenOnLoopback } from '~dev/stack/ports';
+import { getLoopbackUrl, listenOnLoopback } from '~dev/stack/ports';
 
 const CALLBACK_PATH = '/callback';
 
@@ -27,7 +27,7 @@ export async function startRedirectListener(
   port = 0,
 ): Promise<RedirectListener> {
   const server = createServer();
-  const origin = `http://127.0.0.1:${await listenOnLoopback(server, port)}`;
+  const origin = getLoopbackUrl(await listenOnLoopback(server, port));
 
   const parameters = new Promise<URLSearchParams>((resolve) => {
     server.on('request', (request, response) => {

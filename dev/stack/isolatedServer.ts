@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import type { Environment } from '~dev/stack/managedProcess';
-import { findFreePort } from '~dev/stack/ports';
+import { findFreePort, getLoopbackUrl } from '~dev/stack/ports';
 import { startApi } from '~dev/stack/serverProcesses';
 import { DATABASE_URL, REDIS_URL } from '~dev/stack/serviceUrls';
 import { deleteStorage, prepareStorage } from '~dev/stack/storage';
@@ -37,7 +37,7 @@ export async function startIsolatedServer(
   await prepareStorage(storageEnvironment);
 
   const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
+  const url = getLoopbackUrl(port);
   const environment = {
     PUBLIC_URL: url,
     SECRET_KEY: randomBytes(32).toString('hex'),

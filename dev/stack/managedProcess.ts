@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const MAX_OUTPUT_LINE_COUNT = 1000;
 const POLL_INTERVAL_MS = 100;
 const START_TIMEOUT_MS = 120_000;
-const STOP_TIMEOUT_MS = 15_000;
+const STOP_TIMEOUT_MS = 30_000;
 
 export type Environment = Record<string, string>;
 
@@ -23,6 +23,7 @@ export type ProcessOptions = {
 
 export type ManagedProcess = {
   name: string;
+  pid: number | undefined;
   /** Resolves to the exit code, or to null if a signal ended the process. */
   exited: Promise<number | null>;
   /** The last MAX_OUTPUT_LINE_COUNT lines of stdout and stderr. */
@@ -73,6 +74,7 @@ export function startProcess(options: ProcessOptions): ManagedProcess {
 
   return {
     name,
+    pid: child.pid,
     exited,
     getOutput,
     stop,

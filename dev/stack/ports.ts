@@ -1,6 +1,10 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Server } from 'node:net';
 
+export function getLoopbackUrl(port: number): string {
+  return `http://127.0.0.1:${port}`;
+}
+
 /** Resolves to the bound port. With `port` 0, the operating system chooses it. */
 export async function listenOnLoopback(
   server: Server,

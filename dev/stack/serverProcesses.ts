@@ -5,6 +5,7 @@ import {
   startProcess,
 } from '~dev/stack/managedProcess';
 import { getServerExecutable, SERVER_DIRECTORY } from '~dev/stack/paths';
+import { getLoopbackUrl } from '~dev/stack/ports';
 
 const HEALTH_TIMEOUT_MS = 2000;
 
@@ -53,9 +54,9 @@ export function buildCeleryOptions(
   };
 }
 
-export function isApiHealthy(port: number): Promise<boolean> {
+export function isApiHealthy(url: string): Promise<boolean> {
   const signal = AbortSignal.timeout(HEALTH_TIMEOUT_MS);
-  return fetch(`http://127.0.0.1:${port}/health`, { signal }).then(
+  return fetch(`${url}/health`, { signal }).then(
     (response) => response.ok,
     () => false,
   );
@@ -68,6 +69,6 @@ export async function startApi(
   const api = startProcess(
     buildApiOptions({ ...environment, PORT: String(port) }),
   );
-  await api.waitUntilReady(() => isApiHealthy(port));
+  await api.waitUntilReady(() => isApiHealthy(getLoopbackUrl(port)));
   return api;
 }
