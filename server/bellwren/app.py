@@ -1,6 +1,3 @@
-from importlib import import_module
-from pathlib import Path
-
 from apiflask import APIFlask
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -8,9 +5,13 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from bellwren import database, errors, rate_limits, retention, task_queue
 from bellwren.commands import completion
 from bellwren.commands.tasks import EXPIRY_INTERVAL_SECONDS, expire_commands
+from bellwren.connector import setup as connector_setup
 from bellwren.device_api import create_device_api
 from bellwren.devices import sockets
 from bellwren.json_provider import StrictJSONProvider
+from bellwren.oauth import setup as oauth_setup
+from bellwren.pairing import setup as pairing_setup
+from bellwren.push import setup as push_setup
 from bellwren.settings import Settings
 
 MAX_BODY_BYTES = 256 * 1024
@@ -31,10 +32,12 @@ def create_app(async_mode: sockets.AsyncMode = "threading") -> APIFlask:
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, max_age=3600)
 
+    pairing_setup.init_app(app)
+    oauth_setup.init_app(app)
+    connector_setup.init_app(app)
+    push_setup.init_app(app)
     task_queue.schedule_task(app, expire_commands.name, EXPIRY_INTERVAL_SECONDS)
     task_queue.schedule_task(app, retention.purge_old_rows.name, retention.PURGE_INTERVAL_SECONDS)
-    for path in sorted(Path(__file__).parent.glob("*/setup.py")):
-        import_module(f"bellwren.{path.parent.name}.setup").init_app(app)
 
     hop_count = settings.trusted_proxy_hops
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=hop_count, x_proto=hop_count)  # type: ignore[method-assign]

@@ -1,6 +1,6 @@
 """Connection pools and the only commit and rollback in the server."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from datetime import datetime
 from typing import Any, ClassVar, Literal
@@ -24,6 +24,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from bellwren.settings import DatabaseSettings
+
+Rows = Sequence[Row[*tuple[Any, ...]]]
 
 CONNECT_TIMEOUT_SECONDS = 5
 UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
@@ -55,7 +57,6 @@ def create_database_engine(settings: DatabaseSettings, **options: Any) -> Engine
         make_url(settings.database_url).set(drivername="postgresql+psycopg"),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_pre_ping=True,
         # Statement parameters include labels and code words, which must not reach logs.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
@@ -66,7 +67,7 @@ def create_database_engine(settings: DatabaseSettings, **options: Any) -> Engine
 
 
 def init_app(app: Flask, settings: DatabaseSettings) -> None:
-    app.extensions["transaction_engine"] = create_database_engine(settings)
+    app.extensions["transaction_engine"] = create_database_engine(settings, pool_pre_ping=True)
     app.extensions["autocommit_engine"] = create_database_engine(
         settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
     )
@@ -82,10 +83,27 @@ def begin_transaction() -> Iterator[Session]:
     engine: Engine = current_app.extensions["transaction_engine"]
     with Session(engine, expire_on_commit=False) as session, session.begin():
         yield session
+    for callback in session.info.get("after_commit", []):
+        callback()
 
 
-def fetch_rows(statement: Executable, **parameters: object) -> Sequence[Row[*tuple[Any, ...]]]:
+def run_after_commit(session: Session, callback: Callable[[], None]) -> None:
+    """Call `callback` once the transaction has committed and released its connection."""
+    session.info.setdefault("after_commit", []).append(callback)
+
+
+def fetch_rows(statement: Executable, **parameters: object) -> Rows:
     """Run one SELECT without the BEGIN and COMMIT round trips of a transaction."""
     engine: Engine = current_app.extensions["autocommit_engine"]
-    with engine.connect() as connection:
-        return connection.execute(statement, parameters).all()
+
+    def execute_statement() -> Rows:
+        with engine.connect() as connection:
+            return connection.execute(statement, parameters).all()
+
+    try:
+        return execute_statement()
+    except OperationalError as error:
+        # Repeating a read after PostgreSQL restarts is safe, and saves a ping before each one.
+        if not error.connection_invalidated:
+            raise
+        return execute_statement()

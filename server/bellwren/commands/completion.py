@@ -10,9 +10,10 @@ from weakref import WeakValueDictionary
 from flask import Flask, current_app
 from redis import Redis, RedisError
 from sqlalchemy import any_, bindparam, select
+from sqlalchemy.orm import Session
 
 from bellwren.commands.models import Command
-from bellwren.database import UNAVAILABLE_ERRORS, fetch_rows
+from bellwren.database import UNAVAILABLE_ERRORS, fetch_rows, run_after_commit
 from bellwren.redis_client import REDIS_TIMEOUT_OPTIONS
 from bellwren.settings import Settings
 
@@ -98,10 +99,10 @@ def get_completion_watcher() -> CompletionWatcher:
     return watcher
 
 
-def publish_completion(command_ids: Sequence[UUID]) -> None:
-    """Call after the commit that finished the commands."""
+def publish_after_commit(session: Session, command_ids: Sequence[UUID]) -> None:
+    """Wake the waiting calls once the transaction that finishes `command_ids` has committed."""
     if command_ids:
-        get_completion_watcher().publish(command_ids)
+        run_after_commit(session, lambda: get_completion_watcher().publish(command_ids))
 
 
 def init_app(app: Flask, settings: Settings) -> None:

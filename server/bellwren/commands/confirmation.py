@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from bellwren.alarms.models import Alarm
 from bellwren.alarms.record import AlarmRecord, save_alarm, to_failed, to_inactive, to_record
 from bellwren.clock import get_current_time
-from bellwren.commands.completion import publish_completion
+from bellwren.commands.completion import publish_after_commit
 from bellwren.commands.models import Command
 from bellwren.commands.payloads import apply_payload
 from bellwren.commands.schemas import CommandConfirmation
@@ -33,6 +33,7 @@ def apply_confirmation(
         command, alarm = row
         if not finish_command(session, command_id, confirmation):
             return
+        publish_after_commit(session, [command_id])
 
         if confirmation.revision >= max(device.snapshot_revision, alarm.revision or 0):
             reported = get_reported_alarm(to_record(alarm), command, confirmation)
@@ -40,7 +41,6 @@ def apply_confirmation(
         elif alarm.revision is None:
             # A snapshot that was taken after this command did not list the alarm.
             save_alarm(session, to_inactive(to_record(alarm), "deleted"), device.snapshot_revision)
-    publish_completion([command_id])
 
 
 def finish_command(session: Session, command_id: UUID, confirmation: CommandConfirmation) -> bool:

@@ -1,6 +1,5 @@
 """State transitions that the server makes. Each one is a conditional UPDATE."""
 
-from collections.abc import Sequence
 from operator import attrgetter
 from uuid import UUID
 
@@ -8,6 +7,7 @@ from sqlalchemy import ColumnElement, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from bellwren.clock import get_current_time
+from bellwren.commands.completion import publish_after_commit
 from bellwren.commands.models import IS_UNCONFIRMED, Command, CommandError
 from bellwren.commands.schemas import CommandList
 from bellwren.connections.models import Connection
@@ -36,13 +36,12 @@ def deliver_commands(device_id: UUID) -> CommandList:
         return CommandList(commands=sorted(rows, key=attrgetter("sequence_number")))
 
 
-def fail_commands(
-    session: Session, condition: ColumnElement[bool], error: CommandError
-) -> Sequence[UUID]:
-    """Fail the unfinished commands that match `condition`, and return their ids."""
-    return session.scalars(
+def fail_commands(session: Session, condition: ColumnElement[bool], error: CommandError) -> None:
+    """Fail the unfinished commands that match `condition` and wake their waiting calls."""
+    command_ids = session.scalars(
         update(Command)
         .where(condition, Command.finished_at.is_(None))
         .values(state="failed", error=error, finished_at=get_current_time())
         .returning(Command.id)
     ).all()
+    publish_after_commit(session, command_ids)

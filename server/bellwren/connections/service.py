@@ -8,7 +8,6 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from bellwren.clock import get_current_time
-from bellwren.commands.completion import publish_completion
 from bellwren.commands.models import Command
 from bellwren.commands.transitions import fail_commands
 from bellwren.connections.models import Connection
@@ -82,8 +81,5 @@ def revoke_connection(device_id: UUID, connection_id: UUID) -> None:
         if connection.revoked_at is not None:
             return
         connection.revoked_at = get_current_time()
-        command_ids = fail_commands(
-            session, Command.connection_id == connection_id, "connection_revoked"
-        )
-    publish_completion(command_ids)
+        fail_commands(session, Command.connection_id == connection_id, "connection_revoked")
     emit_device_event(device_id, "connections_changed")

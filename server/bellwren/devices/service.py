@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
-from bellwren.commands.completion import publish_completion
 from bellwren.commands.models import Command
 from bellwren.commands.transitions import fail_commands
 from bellwren.credentials import generate_secret, hash_secret
@@ -42,6 +41,5 @@ def delete_device(device_id: UUID) -> None:
     """Delete the device. Foreign keys cascade to every other row that belongs to it."""
     with begin_transaction() as session:
         lock_device(session, device_id)
-        command_ids = fail_commands(session, Command.device_id == device_id, "connection_revoked")
+        fail_commands(session, Command.device_id == device_id, "connection_revoked")
         session.execute(delete(Device).where(Device.id == device_id))
-    publish_completion(command_ids)

@@ -1,11 +1,13 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import func, select
+
 from bellwren.alarms.models import Alarm
 from bellwren.commands.models import Command
 from bellwren.connections.service import create_connection
 from bellwren.credentials import generate_secret, hash_secret
-from bellwren.database import begin_transaction
+from bellwren.database import begin_transaction, fetch_rows
 from bellwren.devices.models import Device
 
 
@@ -17,6 +19,15 @@ class RegisteredDevice:
     @property
     def headers(self):
         return {"Authorization": f"Bearer {self.secret}"}
+
+
+def count_rows(table):
+    return fetch_rows(select(func.count()).select_from(table))[0][0]
+
+
+def load_row(model, row_id):
+    with begin_transaction() as session:
+        return session.get(model, row_id)
 
 
 def insert_row(row):
