@@ -44,9 +44,10 @@ class Alarm(Base):
     inactive_reason: Mapped[InactiveReason | None]
     revision: Mapped[int | None] = mapped_column(BigInteger)
     created_at: Mapped[dt.datetime] = mapped_column(default=get_current_time)
-    deleted_at: Mapped[dt.datetime | None] = mapped_column(index=True)
+    deleted_at: Mapped[dt.datetime | None]
 
     __table_args__ = (
         Index(None, "connection_id", "deleted_at"),
+        Index(None, "deleted_at", postgresql_where="deleted_at IS NOT NULL"),
         Index(None, "created_at", postgresql_where="revision IS NULL"),
     )

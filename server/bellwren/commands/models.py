@@ -58,7 +58,10 @@ class Command(Base):
         Index(None, "device_id", "finished_at"),
         Index(None, "connection_id", "finished_at"),
         Index(None, "alarm_id", "sequence_number"),
-        Index(None, "finished_at", "requested_at"),
+        # The last two serve periodic tasks. Neither can match `finished_at IS NULL`: PostgreSQL
+        # would choose it for one device's commands, and then read those of every device.
+        Index(None, "state", "requested_at"),
+        Index(None, "finished_at", postgresql_where="finished_at IS NOT NULL"),
     )
 
 
@@ -72,4 +75,6 @@ EXPIRY_CUTOFF = bindparam(
     "expiry_cutoff", type_=DateTime(timezone=True), callable_=get_expiry_cutoff
 )
 IS_UNCONFIRMED = Command.finished_at.is_(None) & (Command.requested_at > EXPIRY_CUTOFF)
-IS_EXPIRED = Command.finished_at.is_(None) & (Command.requested_at <= EXPIRY_CUTOFF)
+# For queries across all devices, which need the index on state.
+IS_QUEUED_OR_DELIVERED = Command.state.in_(["queued", "delivered"])
+IS_EXPIRED = IS_QUEUED_OR_DELIVERED & (Command.requested_at <= EXPIRY_CUTOFF)

@@ -90,7 +90,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where="revision IS NULL",
     )
-    op.create_index(op.f("ix_alarms_deleted_at"), "alarms", ["deleted_at"], unique=False)
+    op.create_index(
+        op.f("ix_alarms_deleted_at"),
+        "alarms",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where="deleted_at IS NOT NULL",
+    )
     op.create_table(
         "authorization_codes",
         sa.Column("secret_hash", sa.Text(), nullable=False),
@@ -260,10 +266,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_commands_finished_at_requested_at"),
+        op.f("ix_commands_finished_at"),
         "commands",
-        ["finished_at", "requested_at"],
+        ["finished_at"],
         unique=False,
+        postgresql_where="finished_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_commands_state_requested_at"), "commands", ["state", "requested_at"], unique=False
     )
     op.create_table(
         "sign_in_requests",
@@ -304,7 +314,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_requests_expires_at"), table_name="sign_in_requests")
     op.drop_index(op.f("ix_sign_in_requests_client_id"), table_name="sign_in_requests")
     op.drop_table("sign_in_requests")
-    op.drop_index(op.f("ix_commands_finished_at_requested_at"), table_name="commands")
+    op.drop_index(op.f("ix_commands_state_requested_at"), table_name="commands")
+    op.drop_index(
+        op.f("ix_commands_finished_at"),
+        table_name="commands",
+        postgresql_where="finished_at IS NOT NULL",
+    )
     op.drop_index(op.f("ix_commands_device_id_finished_at"), table_name="commands")
     op.drop_index(op.f("ix_commands_connection_id_finished_at"), table_name="commands")
     op.drop_index(op.f("ix_commands_alarm_id_sequence_number"), table_name="commands")
@@ -331,7 +346,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_authorization_codes_connection_id"), table_name="authorization_codes")
     op.drop_index(op.f("ix_authorization_codes_client_id"), table_name="authorization_codes")
     op.drop_table("authorization_codes")
-    op.drop_index(op.f("ix_alarms_deleted_at"), table_name="alarms")
+    op.drop_index(
+        op.f("ix_alarms_deleted_at"), table_name="alarms", postgresql_where="deleted_at IS NOT NULL"
+    )
     op.drop_index(
         op.f("ix_alarms_created_at"), table_name="alarms", postgresql_where="revision IS NULL"
     )
