@@ -15,11 +15,24 @@ from bellwren.connector.authentication import (
 from bellwren.connector.dispatcher import dispatch_request
 from bellwren.connector.protocol import ProtocolError, parse_request, resolve_version
 from bellwren.oauth.metadata import MCP_PATH
+from bellwren.rate_limits import limiter
 
 blueprint = APIBlueprint("connector", __name__, enable_openapi=False)
 
 # The view rejects origins that are not allowed. The wildcard lets them read that 403.
-CORS(blueprint, send_wildcard=True, expose_headers=["WWW-Authenticate"], max_age=3600)
+CORS(
+    blueprint,
+    send_wildcard=True,
+    always_send=False,
+    expose_headers=["WWW-Authenticate"],
+    max_age=3600,
+)
+
+
+@limiter.request_filter
+def is_connector_request() -> bool:
+    """Skip the per-address limiter. call_tool() limits each connection instead."""
+    return request.blueprint == blueprint.name
 
 
 # People paste the address with a trailing slash too.

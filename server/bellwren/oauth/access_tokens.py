@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
+from typing import Any
 from uuid import UUID, uuid4
 
 import jwt
@@ -12,7 +14,7 @@ from bellwren.oauth.metadata import SCOPE, get_issuer, get_resource_url
 from bellwren.oauth.models import OAuthClient
 from bellwren.settings import get_settings
 
-ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 
 @dataclass(frozen=True)
@@ -22,6 +24,10 @@ class AccessToken(TokenMixin):
 
     def check_client(self, client: OAuthClient) -> bool:
         return self.client_id == client.id
+
+
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), "HS256")
 
 
 def encode_access_token(token: AccessToken, lifetime_seconds: int) -> str:
@@ -36,22 +42,27 @@ def encode_access_token(token: AccessToken, lifetime_seconds: int) -> str:
         "exp": now + timedelta(seconds=lifetime_seconds),
         "jti": uuid4().hex,
     }
-    secret_key = get_settings().secret_key.get_secret_value()
-    return jwt.encode(claims, secret_key, ALGORITHM, headers={"typ": "at+jwt"})
+    return jwt.encode(claims, get_signing_key(), headers={"typ": "at+jwt"})
+
+
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_claims(encoded_token: str) -> dict[str, Any]:
+    """Run the checks that do not depend on time. An invalid token raises, so it is not cached."""
+    return jwt.decode(
+        encoded_token,
+        get_signing_key(),
+        issuer=get_issuer(),
+        audience=get_resource_url(),
+        options={"require": ["exp", "sub", "client_id"], "verify_exp": False, "verify_iat": False},
+    )
 
 
 def decode_access_token(encoded_token: str) -> AccessToken | None:
     """Return None for an invalid signature, issuer or audience, and after expiry."""
     try:
-        claims = jwt.decode(
-            encoded_token,
-            get_settings().secret_key.get_secret_value(),
-            algorithms=[ALGORITHM],
-            issuer=get_issuer(),
-            audience=get_resource_url(),
-            # A server whose clock is behind the issuing server's would reject iat.
-            options={"require": ["exp", "sub", "client_id"], "verify_iat": False},
-        )
+        claims = verify_claims(encoded_token)
     except jwt.InvalidTokenError:
+        return None
+    if claims["exp"] <= get_current_time().timestamp():
         return None
     return AccessToken(claims["client_id"], UUID(claims["sub"]))

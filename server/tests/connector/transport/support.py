@@ -1,5 +1,5 @@
-from bellwren.oauth.access_tokens import AccessToken, encode_access_token
 from tests.oauth.support import omit_none
+from tests.support.mcp import build_access_headers
 
 MODERN_VERSION = "2026-07-28"
 VERSION_KEY = "io.modelcontextprotocol/protocolVersion"
@@ -19,10 +19,10 @@ def get_error(response):
 class McpClient:
     def __init__(self, http_client, connection):
         self.http_client = http_client
-        self.access_token = encode_access_token(AccessToken("client", connection.id), 3600)
+        self.headers = build_access_headers(connection)
 
     def post(self, headers=None, path="/mcp", **options):
-        headers = {"Authorization": f"Bearer {self.access_token}"} | (headers or {})
+        headers = self.headers | (headers or {})
         return self.http_client.post(path, headers=omit_none(headers), **options)
 
     def send(self, method, headers=None, **params):

@@ -5,10 +5,10 @@ from tests.connector.transport.support import CLIENT_INFO, MODERN_META, build_re
 from tests.oauth.strategies import (
     build_replacements,
     header_values,
-    json_values,
     malformed_bodies,
     seeded,
 )
+from tests.properties.strategies import json_values
 
 VALID_PARAMS = {
     "protocolVersion": "2025-11-25",

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import Engine, event
 
 from bellwren.connections.service import revoke_connection
-from bellwren.settings import get_settings
+from bellwren.oauth.access_tokens import get_signing_key
 
 CHALLENGE = (
     'Bearer resource_metadata="https://bellwren.test/.well-known/oauth-protected-resource/mcp",'
@@ -18,7 +18,8 @@ def send_token(mcp_client, token):
 
 
 def get_claims(mcp_client):
-    return jwt.decode(mcp_client.access_token, options={"verify_signature": False})
+    access_token = mcp_client.headers["Authorization"].removeprefix("Bearer ")
+    return jwt.decode(access_token, options={"verify_signature": False})
 
 
 def test_challenge_has_no_error_when_no_token_is_sent(client):
@@ -61,12 +62,14 @@ def test_expired_token_returns_401(mcp_client, time_machine):
 @pytest.mark.parametrize("claim", ["aud", "iss"])
 def test_token_for_another_server_returns_401(mcp_client, claim):
     claims = get_claims(mcp_client) | {claim: "https://other.test"}
-    token = jwt.encode(claims, get_settings().secret_key.get_secret_value(), "HS256")
+    token = jwt.encode(claims, get_signing_key())
 
     assert send_token(mcp_client, token).status_code == 401
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("k" * 32, "HS256"), "HS256"), (None, "none")]
+)
 def test_token_without_the_server_signature_returns_401(mcp_client, key, algorithm):
     token = jwt.encode(get_claims(mcp_client), key, algorithm)
 
