@@ -6,7 +6,7 @@
 body {
   display: grid;
   grid-template-columns: minmax(0, 27.5rem);
-  place-content: start center;
+  place-content: center;
   gap: 12px;
   min-height: 100dvh;
   padding: 12px 16px 24px;
@@ -75,7 +75,7 @@ input {
   color: var(--on-surface);
   caret-color: var(--accent);
   font: inherit;
-  font-size: 1.25rem;
+  font-size: clamp(1rem, 5vw, 1.25rem);
   font-weight: 600;
 }
 
@@ -86,6 +86,14 @@ input:focus-visible {
 input[aria-invalid] {
   border-color: var(--error);
   outline-color: var(--error);
+}
+
+.redirect-host {
+  align-self: center;
+  padding: 4px 12px;
+  border-radius: 16px;
+  background: var(--surface-variant);
+  font-size: 0.9375rem;
 }
 
 .field-error,
@@ -188,7 +196,6 @@ input[aria-invalid] {
 
 @media (min-width: 560px) {
   body {
-    align-content: center;
     gap: 16px;
   }
 

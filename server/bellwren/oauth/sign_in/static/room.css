@@ -8,6 +8,10 @@
   display: none;
 }
 
+.tint {
+  mix-blend-mode: multiply;
+}
+
 @media (prefers-color-scheme: dark) {
   .day {
     display: none;

@@ -6,6 +6,6 @@
 {% block heading %}You’re connected{% endblock %}
 
 {% block content %}
-<p>Taking you back now. Try asking: “Wake me at 7 tomorrow.”</p>
+<p>Try asking your assistant:<br>“Wake me at 7 tomorrow.”</p>
 {% include "sign_in/return_link.html" %}
 {% endblock %}

@@ -4,6 +4,7 @@
 {% block heading %}Connect {{ sign_in.client.name }}{% endblock %}
 
 {% block content %}
+<p class="redirect-host">Request from <strong>{{ sign_in.redirect_host }}</strong></p>
 <p>
   In Bellwren on your phone, open <strong>Connections</strong> and tap
   <strong>Show my four words</strong>.
@@ -32,4 +33,6 @@
 <a class="button" href="{{ continue_url }}">Cancel</a>
 {% endblock %}
 
-{% block footer %}{% include "sign_in/request_summary.html" %}{% endblock %}
+{% block footer %}
+It can set alarms, and change or cancel its own. It can’t see your other alarms.
+{% endblock %}

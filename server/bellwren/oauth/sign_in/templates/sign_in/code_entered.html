@@ -9,7 +9,7 @@
 {% block heading %}Check your phone{% endblock %}
 
 {% block content %}
-<p>If Bellwren shows these same two words, tap <strong>Allow</strong> there.</p>
+<p>Tap <strong>Allow</strong> in Bellwren if it shows these same two words.</p>
 <ul class="match-words" aria-label="Match words">
   {% for word in sign_in.pairing_session.match_words %}
   <li translate="no">{{ word }}</li>
@@ -19,4 +19,4 @@
 <a class="button secondary" href="bellwren://pair">Open Bellwren on this phone</a>
 {% endblock %}
 
-{% block footer %}{% include "sign_in/request_summary.html" %}{% endblock %}
+{% block footer %}Different words on your phone? Tap <strong>Deny</strong>.{% endblock %}

@@ -6,6 +6,6 @@
 {% block heading %}Not connected{% endblock %}
 
 {% block content %}
-<p>You tapped Deny on your phone, so nothing was shared. Taking you back now.</p>
+<p>The request was denied on your phone, so nothing was shared. Taking you back now.</p>
 {% include "sign_in/return_link.html" %}
 {% endblock %}

@@ -41,7 +41,7 @@
         <circle cx="282" cy="244" r="15" fill="#FFD25E"/>
         <path d="M226 200a7 7 0 0 1 7-8a10 10 0 0 1 19 0a6 6 0 0 1 2 11h-24q-4 0-4-3Z" fill="#FFF"/>
       </g>
-      <rect class="night" x="205" y="150" width="110" height="140" fill="#0B1030"/>
+      <rect class="night" x="205" y="150" width="110" height="140" fill="#4A5688"/>
       <path d="M205 262q30-22 60-4t50-6v40H205Z" fill="#A9C99A"/>
       <path d="M205 278q40-18 110-6v20H205Z" fill="#7FAE85"/>
     </g>
@@ -66,9 +66,10 @@
   <rect x="102" y="83" width="24" height="6" rx="1.5" fill="#F0AE3C"/>
 
   <g class="night">
-    <rect width="440" height="176" fill="#141A44" opacity=".76"/>
+    <rect class="tint" width="440" height="176" fill="#434F8E"/>
     <circle cx="80" cy="62" r="84" fill="url(#glow)"/>
     <use href="#lampshade" fill="#FFE2A0" stroke="#FFE2A0"/>
+    <ellipse cx="220" cy="159" rx="84" ry="13" fill="#D9765B" opacity=".3"/>
     <path d="M364 33a8 8 0 1 0 5 13a7 7 0 0 1-5-13Z" fill="#FFF3C9"/>
     <path d="M338 34h0M331 48h0M343 45h0M334 66h0M364 65h0" stroke="#FFF3C9" stroke-width="1.8" stroke-linecap="round"/>
   </g>
