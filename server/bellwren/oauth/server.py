@@ -1,10 +1,13 @@
 """The Authlib authorization server."""
 
+from collections.abc import Mapping
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
+import flask
 from authlib.integrations import flask_oauth2
+from authlib.integrations.flask_oauth2.requests import FlaskOAuth2Payload
 from authlib.oauth2 import rfc7009, rfc7636, rfc9207
 from authlib.oauth2.rfc6749 import InvalidGrantError, OAuth2Request
 from authlib.oauth2.rfc6750 import BearerTokenGenerator
@@ -24,15 +27,26 @@ REFRESH_TOKEN_LIFETIME = timedelta(days=365)
 Token = AccessToken | RefreshToken
 
 
+class IncomingRequest(OAuthRequest):
+    """Has Authlib check PUBLIC_URL for HTTPS: behind a TLS proxy the request's own URL is HTTP."""
+
+    def __init__(self) -> None:
+        request = flask.request
+        super().__init__(request.method, metadata.get_issuer(), headers=request.headers)
+        self.payload = FlaskOAuth2Payload(request)
+
+    @property
+    def form(self) -> Mapping[str, str]:
+        return flask.request.form
+
+
 class AuthorizationServer(flask_oauth2.AuthorizationServer[OAuthClient, UUID]):
     # A deferred error would appear only after Allow had created a connection.
     defer_anonymous_errors = False
 
     def create_oauth2_request(self, request: Any) -> Any:
         """Also accept a stored authorization request, which pairing completes later."""
-        if isinstance(request, OAuth2Request):
-            return request
-        return super().create_oauth2_request(request)
+        return request if isinstance(request, OAuth2Request) else IncomingRequest()
 
 
 class RequiredCodeChallenge(rfc7636.CodeChallenge):

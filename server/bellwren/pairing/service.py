@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from bellwren.clock import get_current_time
 from bellwren.connections.service import create_connection
 from bellwren.database import begin_transaction
+from bellwren.devices.locking import lock_device
 from bellwren.devices.sockets import emit_device_event
 from bellwren.errors import ConflictError, NotFoundError
 from bellwren.pairing.models import HAS_OPEN_STATE, OPEN_STATES, PairingSession
@@ -24,6 +25,8 @@ def start_pairing(device_id: UUID, word_indexes: Sequence[int]) -> PairingSessio
     now = get_current_time()
     has_expired_code = and_(PairingSession.code_key == code_key, PairingSession.expires_at <= now)
     with begin_transaction() as session:
+        if lock_device(session, device_id) is None:
+            raise NotFoundError(f"device {device_id} does not exist")
         session.execute(
             update(PairingSession)
             .where(HAS_OPEN_STATE, or_(PairingSession.device_id == device_id, has_expired_code))
@@ -73,6 +76,8 @@ def claim_pairing(
 
 def allow_pairing(device_id: UUID, pairing_id: UUID) -> PairingSession:
     with begin_transaction() as session:
+        # Deleting the device locks these two rows in this order; the reverse could deadlock.
+        lock_device(session, device_id)
         pairing = lock_pairing(session, device_id, pairing_id)
         if pairing.state == "allowed":
             return pairing
@@ -106,5 +111,5 @@ def lock_pairing(session: Session, device_id: UUID, pairing_id: UUID) -> Pairing
         .with_for_update()
     )
     if pairing is None:
-        raise NotFoundError(f"No pairing session with id {pairing_id}")
+        raise NotFoundError(f"pairing session {pairing_id} does not exist")
     return pairing

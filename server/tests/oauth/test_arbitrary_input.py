@@ -9,7 +9,6 @@ from hypothesis import strategies as st
 from tests.oauth.strategies import (
     build_replacements,
     header_values,
-    json_values,
     malformed_bodies,
     seeded,
     texts,
@@ -26,6 +25,7 @@ from tests.oauth.support import (
     refresh_tokens,
     request_authorization,
 )
+from tests.properties.strategies import json_values
 
 REGISTRATION_FIELDS = ["client_name", "redirect_uris", "grant_types", "token_endpoint_auth_method"]
 COMMON_FIELDS = ["client_id", "redirect_uri", "resource", "scope"]

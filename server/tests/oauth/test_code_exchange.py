@@ -98,3 +98,19 @@ def test_code_expires_after_5_minutes(client, client_id, code, time_machine):
     time_machine.move_to(timedelta(minutes=5))
 
     assert exchange_code(client, client_id, code).json["error"] == "invalid_grant"
+
+
+def test_exchange_works_behind_a_proxy_that_forwards_plain_http(
+    app, client, code, client_id, monkeypatch
+):
+    monkeypatch.setitem(app.config, "PREFERRED_URL_SCHEME", "http")
+
+    response = exchange_code(client, client_id, code)
+
+    assert (response.request.scheme, response.status_code) == ("http", 200)
+
+
+def test_plain_http_public_url_is_rejected(client, client_id, code, override_settings):
+    override_settings(public_url="http://bellwren.test")
+
+    assert exchange_code(client, client_id, code).json["error"] == "insecure_transport"

@@ -1,4 +1,3 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
@@ -19,6 +18,7 @@ from tests.oauth.support import (
     open_sign_in_page,
     start_pairing,
 )
+from tests.support.waiting import wait_until
 
 
 def run_concurrently(function, arguments=range(8)):
@@ -32,8 +32,7 @@ def wait_until_blocked(future):
         "SELECT pid FROM pg_stat_activity"
         " WHERE datname = current_database() AND wait_event_type = 'Lock'"
     )
-    while not future.done() and not fetch_rows(select_blocked):
-        time.sleep(0.01)
+    wait_until(lambda: future.done() or fetch_rows(select_blocked))
 
 
 def test_allow_that_gets_the_lock_after_expiry_returns_409(client, device, page_path, time_machine):

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from bellwren.database import Base, fetch_rows
 from bellwren.oauth.models import AuthorizationCode, OAuthClient, RefreshToken, SignInRequest
 from bellwren.oauth.tasks import purge_oauth_records
+from bellwren.pairing.tasks import purge_pairing_sessions
 from bellwren.pairing.words import WORDS
 from tests.oauth.support import (
     decide_pairing,
@@ -101,3 +102,9 @@ def test_purge_keeps_a_client_that_has_a_refresh_token(client, assistant, time_m
     purge_oauth_records()
 
     assert refresh_tokens(client, assistant).status_code == 200
+
+
+def test_purge_tasks_are_scheduled(app):
+    scheduled_names = app.extensions["celery"].conf.beat_schedule.keys()
+
+    assert scheduled_names >= {purge_oauth_records.name, purge_pairing_sessions.name}

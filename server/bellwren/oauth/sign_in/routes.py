@@ -7,12 +7,13 @@ from apiflask import APIBlueprint
 from authlib.oauth2 import OAuth2Error
 from flask import Response, make_response, redirect, request, send_file, url_for
 from flask.typing import ResponseReturnValue
-from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import TooManyRequests
 
 from bellwren.authentication import allow_anonymous, declare_authentication_policy
 from bellwren.credentials import generate_secret
-from bellwren.oauth.server import authorization_server
+from bellwren.database import UNAVAILABLE_ERRORS
+from bellwren.oauth.metadata import get_issuer
+from bellwren.oauth.server import IncomingRequest, authorization_server
 from bellwren.oauth.settings import get_oauth_settings
 from bellwren.oauth.sign_in import errors, pages, service
 from bellwren.pairing.words import split_words
@@ -47,7 +48,7 @@ def redirect_to_page(sign_in_id: UUID) -> ResponseReturnValue:
 @limit_page_requests
 @allow_anonymous
 def start_sign_in() -> ResponseReturnValue:
-    sign_in = service.start_sign_in(authorization_server.create_oauth2_request(request))
+    sign_in = service.start_sign_in(IncomingRequest())
     return redirect_to_page(sign_in.id)
 
 
@@ -64,7 +65,7 @@ def show_page(sign_in_id: UUID) -> Response:
             # A session cookie is lost if the phone ends the browser while the user is in the app.
             max_age=COOKIE_LIFETIME,
             path=request.path,
-            secure=request.is_secure,
+            secure=get_issuer().startswith("https:"),
             httponly=True,
             samesite="Lax",
         )
@@ -129,6 +130,7 @@ blueprint.register_error_handler(errors.SignInError, pages.render_error)
 blueprint.register_error_handler(
     TooManyRequests, lambda _: pages.render_error(errors.RateLimitedError())
 )
-blueprint.register_error_handler(
-    OperationalError, lambda _: pages.render_error(errors.UnavailableError())
-)
+for error_class in UNAVAILABLE_ERRORS:
+    blueprint.register_error_handler(
+        error_class, lambda _: pages.render_error(errors.UnavailableError())
+    )

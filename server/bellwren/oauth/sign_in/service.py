@@ -55,13 +55,13 @@ def start_sign_in(request: OAuthRequest) -> SignInRequest:
 
 def get_sign_in(sign_in_id: UUID, browser_secret: str) -> SignInRequest:
     with begin_transaction() as session:
-        return lock_sign_in(session, sign_in_id, browser_secret)
+        return load_sign_in(session, sign_in_id, browser_secret, for_update=False)
 
 
 def enter_code(sign_in_id: UUID, browser_secret: str, words: list[str]) -> SignInRequest:
     """Attach the pairing session whose code is `words`, or count a failed attempt."""
     with begin_transaction() as session:
-        sign_in = lock_sign_in(session, sign_in_id, browser_secret)
+        sign_in = load_sign_in(session, sign_in_id, browser_secret, for_update=True)
         if sign_in.state != "awaiting_code" or not words:
             return sign_in
         pairing = claim_pairing(session, words, sign_in.client.name, sign_in.redirect_host)
@@ -87,8 +87,10 @@ def create_client_redirect(sign_in: SignInRequest) -> Response:
     )
 
 
-def lock_sign_in(session: Session, sign_in_id: UUID, browser_secret: str) -> SignInRequest:
-    sign_in = session.get(SignInRequest, sign_in_id, with_for_update=True)
+def load_sign_in(
+    session: Session, sign_in_id: UUID, browser_secret: str, *, for_update: bool
+) -> SignInRequest:
+    sign_in = session.get(SignInRequest, sign_in_id, with_for_update=for_update)
     if sign_in is None:
         raise SignInNotFoundError
     if sign_in.browser_secret_hash not in (None, hash_secret(browser_secret)):
