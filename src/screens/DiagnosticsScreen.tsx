@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '~/components/AppText';
 import { ListGroup } from '~/components/ListGroup';
 import { MessageState } from '~/components/MessageState';
 import { Screen } from '~/components/Screen';
 import { Section } from '~/components/Section';
-import { showToast } from '~/components/toast/showToast';
 import { requestAlarmPermission } from '~/features/alarms/requestAlarmPermission';
 import { CheckRow } from '~/features/diagnostics/CheckRow';
 import {
   type DiagnosticCheck,
   type FixAction,
   getOverallStatus,
+  isProblem,
   summarizeChecks,
 } from '~/features/diagnostics/diagnosticCheck';
 import { useDiagnostics } from '~/features/diagnostics/useDiagnostics';
 import { Character } from '~/features/room/character/Character';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
+import { useErrorHandler } from '~/hooks/useErrorHandler';
 import { useRuntime } from '~/hooks/useRuntime';
 import type { ScreenProps } from '~/navigation/types';
 
@@ -35,15 +37,32 @@ const HEADERS = {
   running: { pose: 'listening', message: 'This only takes a moment.' },
 } as const;
 
+const DISCLAIMER =
+  "No check can guarantee a ring. For critical needs, also set an alarm in your phone's Clock app.";
+
 export function DiagnosticsScreen({
   navigation,
 }: ScreenProps<'Diagnostics'>): ReactElement {
   const runtime = useRuntime();
-  const { alarmScheduler, crashReporter, notifier } = runtime.services;
+  const { alarmScheduler, notifier } = runtime.services;
   const { assistantChecks, deviceChecks, runChecks } = useDiagnostics();
+  const handleError = useErrorHandler(
+    "That didn't work. Change it in your phone's Settings app.",
+  );
   const isCompact = useCompactWindow();
   const checks = [...deviceChecks, ...assistantChecks];
   const { pose, message } = HEADERS[getOverallStatus(checks)];
+  const sections = [
+    { title: 'Needs attention', rows: checks.filter(isProblem) },
+    {
+      title: 'This phone',
+      rows: deviceChecks.filter((check) => !isProblem(check)),
+    },
+    {
+      title: 'Assistants',
+      rows: assistantChecks.filter((check) => !isProblem(check)),
+    },
+  ].filter(({ rows }) => rows.length > 0);
 
   const fixes: Record<FixAction, () => unknown> = {
     openAlarmList: () => navigation.navigate('Alarms'),
@@ -64,16 +83,8 @@ export function DiagnosticsScreen({
     try {
       await fixes[action]();
     } catch (error) {
-      crashReporter.reportError(error);
-      showToast({
-        type: 'error',
-        message: "That didn't work. Change it in your phone's Settings app.",
-      });
+      handleError(error);
     }
-  }
-
-  function renderCheck(check: DiagnosticCheck): ReactElement {
-    return <CheckRow key={check.title} check={check} onFix={applyFix} />;
   }
 
   return (
@@ -83,15 +94,18 @@ export function DiagnosticsScreen({
         title={summarizeChecks(checks)}
         message={message}
       />
-      <Section title="This phone">
-        <ListGroup>{deviceChecks.map(renderCheck)}</ListGroup>
-      </Section>
-      <Section
-        title="Assistants"
-        footnote="No check can guarantee a ring. For critical needs, also set an alarm in your phone's Clock app."
-      >
-        <ListGroup>{assistantChecks.map(renderCheck)}</ListGroup>
-      </Section>
+      {sections.map(({ title, rows }) => (
+        <Section key={title} title={title}>
+          <ListGroup>
+            {rows.map((check) => (
+              <CheckRow key={check.title} check={check} onFix={applyFix} />
+            ))}
+          </ListGroup>
+        </Section>
+      ))}
+      <AppText variant="caption" color="onSurfaceVariant" isCentered>
+        {DISCLAIMER}
+      </AppText>
     </Screen>
   );
 }

@@ -8,9 +8,9 @@ import { ListRow } from '~/components/ListRow';
 import { ReliabilityNotice } from '~/components/ReliabilityNotice';
 import { Screen } from '~/components/Screen';
 import { Section } from '~/components/Section';
-import { showToast } from '~/components/toast/showToast';
 import { DiagnosticsRow } from '~/features/diagnostics/DiagnosticsRow';
 import { DataDeletion } from '~/features/settings/DataDeletion';
+import { STORAGE_FAILURE_TEXT, useErrorHandler } from '~/hooks/useErrorHandler';
 import { useRuntime } from '~/hooks/useRuntime';
 import type { ScreenProps } from '~/navigation/types';
 
@@ -23,16 +23,13 @@ export function SettingsScreen({
     connectionStore,
     (state) => state.connections.length,
   );
+  const handleError = useErrorHandler(STORAGE_FAILURE_TEXT);
 
   function saveBoringMode(isEnabled: boolean): void {
     try {
       settingsStore.setState({ boringMode: isEnabled });
     } catch (error) {
-      services.crashReporter.reportError(error);
-      showToast({
-        type: 'error',
-        message: "Couldn't save that. Free up some storage and try again.",
-      });
+      handleError(error);
     }
   }
 

@@ -7,7 +7,7 @@ import { AppText } from '~/components/AppText';
 import { Button } from '~/components/Button';
 import { TextButton } from '~/components/TextButton';
 import type { BillingActions } from '~/features/billing/useBillingActions';
-import { useRuntime } from '~/hooks/useRuntime';
+import { useErrorHandler } from '~/hooks/useErrorHandler';
 import { spacing } from '~/theme';
 
 // App Review requires links to the terms of use and the privacy policy beside an offer.
@@ -24,7 +24,7 @@ export function UpgradeActions({
   runningAction,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const { reportError } = useRuntime().services.crashReporter;
+  const handleError = useErrorHandler("Couldn't open the browser.");
 
   return (
     <>
@@ -50,7 +50,7 @@ export function UpgradeActions({
           <TextButton
             label="Terms of Use"
             color="onSurfaceVariant"
-            onPress={() => openURL(TERMS_OF_USE_URL).catch(reportError)}
+            onPress={() => openURL(TERMS_OF_USE_URL).catch(handleError)}
           />
           <TextButton
             label="Privacy"

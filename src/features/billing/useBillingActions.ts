@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { playHaptic } from '~/components/haptics';
 import { showToast } from '~/components/toast/showToast';
 import { refreshEntitlement } from '~/features/billing/entitlement';
+import { useErrorHandler } from '~/hooks/useErrorHandler';
 import { useRuntime } from '~/hooks/useRuntime';
 
 export type BillingAction = 'purchase' | 'restore' | 'manage';
@@ -16,11 +17,14 @@ export type BillingActions = {
 
 export function useBillingActions(): BillingActions {
   const runtime = useRuntime();
-  const { billing, crashReporter } = runtime.services;
+  const { billing } = runtime.services;
   const [runningAction, setRunningAction] = useState<BillingAction | null>(
     null,
   );
   const [isAwaitingApproval, setIsAwaitingApproval] = useState(false);
+  const handleError = useErrorHandler(
+    "The store couldn't finish that. Try again in a moment.",
+  );
 
   async function purchaseSubscription(): Promise<void> {
     const outcome = await billing.purchase();
@@ -58,11 +62,7 @@ export function useBillingActions(): BillingActions {
       else await billing.manageSubscription();
       await refreshEntitlement(runtime);
     } catch (error) {
-      crashReporter.reportError(error);
-      showToast({
-        type: 'error',
-        message: "The store couldn't finish that. Try again in a moment.",
-      });
+      handleError(error);
     } finally {
       setRunningAction(null);
     }

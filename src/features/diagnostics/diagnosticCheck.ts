@@ -19,6 +19,10 @@ export type DiagnosticCheck = {
   fix?: { label: string; action: FixAction };
 };
 
+export function isProblem({ status }: DiagnosticCheck): boolean {
+  return status === 'failed' || status === 'warning';
+}
+
 export function getOverallStatus(
   checks: DiagnosticCheck[],
 ): Exclude<DiagnosticCheck['status'], 'info'> {
@@ -31,9 +35,7 @@ export function getOverallStatus(
 }
 
 export function summarizeChecks(checks: DiagnosticCheck[]): string {
-  const problems = checks.filter(
-    ({ status }) => status === 'failed' || status === 'warning',
-  );
+  const problems = checks.filter(isProblem);
   if (problems.length > 0)
     return `${formatCount(problems.length, 'thing')} to fix`;
   return getOverallStatus(checks) === 'running'

@@ -26,7 +26,7 @@ function getHeaderContent({ session, status }: Props): HeaderContent {
         pose: 'idle',
         title: 'Your four words',
         message:
-          'Type them on the sign-in page that your assistant opens. Never share them.',
+          "Type them on your assistant's sign-in page. Never share them with anyone.",
       };
     case 'code_entered':
       return {

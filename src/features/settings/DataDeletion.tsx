@@ -6,6 +6,7 @@ import { showToast } from '~/components/toast/showToast';
 import { ServerRetryNotice } from '~/features/connections/ServerRetryNotice';
 import { deleteAllData } from '~/features/sync/deleteAllData';
 import { syncWithServer } from '~/features/sync/syncWithServer';
+import { useErrorHandler } from '~/hooks/useErrorHandler';
 import { useRuntime } from '~/hooks/useRuntime';
 import type { Runtime } from '~/state/runtime';
 
@@ -32,6 +33,9 @@ export function DataDeletion(): ReactElement {
     (state) => state.isDeletionPending,
   );
   const [isDeleting, setIsDeleting] = useState(false);
+  const handleError = useErrorHandler(
+    "Some alarms couldn't be removed and may still ring. Try again.",
+  );
 
   async function handlePress(): Promise<void> {
     if (!(await confirmDeletion(runtime))) return;
@@ -44,12 +48,7 @@ export function DataDeletion(): ReactElement {
         showToast({ type: 'success', message: 'All data deleted' });
       }
     } catch (error) {
-      runtime.services.crashReporter.reportError(error);
-      showToast({
-        type: 'error',
-        message:
-          "Some alarms couldn't be removed and may still ring. Try again.",
-      });
+      handleError(error);
     } finally {
       setIsDeleting(false);
     }

@@ -39,7 +39,7 @@ export function buildPrivacySections(
     {
       title: "On Bellwren's server",
       footnote:
-        'Delete all data in Settings removes all of this. So does a year without use.',
+        'Delete all data erases this and gives the phone a new identifier. It is also erased after a year without use.',
       rows: [
         {
           icon: 'sparkles',
