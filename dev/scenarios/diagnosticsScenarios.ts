@@ -9,7 +9,6 @@ import type { Scenario } from '~dev/scenarios/scenario';
 function buildScenario(
   state: string,
   arrangeFault?: Scenario['arrange'],
-  fixLabel?: string,
 ): Scenario {
   return {
     name: `diagnostics-${state}`,
@@ -22,7 +21,6 @@ function buildScenario(
       await addSampleAlarms(runtime);
       await arrangeFault?.(runtime);
     },
-    steps: fixLabel ? [{ scrollTo: fixLabel }] : [],
   };
 }
 
@@ -34,36 +32,30 @@ export const DIAGNOSTICS_SCENARIOS: Scenario[] = [
   buildScenario('alarm-permission', ({ services }) =>
     services.alarmScheduler.setPermission('denied'),
   ),
-  buildScenario(
-    'notification-permission',
-    ({ services }) => services.notifier.setPermission('undetermined'),
-    'Allow notifications',
+  buildScenario('notification-permission', ({ services }) =>
+    services.notifier.setPermission('undetermined'),
   ),
-  buildScenario(
-    'android',
-    ({ services }) => {
-      services.config.platform = 'android';
-      services.alarmScheduler.setDiagnostics({
-        alarmVolume: 0.14,
-        canUseFullScreen: false,
-      });
-    },
-    'Change volume',
-  ),
+  buildScenario('android', ({ services }) => {
+    services.config.platform = 'android';
+    services.alarmScheduler.setDiagnostics({
+      alarmVolume: 0.14,
+      canUseFullScreen: false,
+    });
+  }),
   buildScenario('failed-alarm', (runtime) =>
     addFailedAlarm(runtime, BINS_ALARM),
   ),
-  buildScenario('missing-alarms', ({ services }) => {
-    services.alarmScheduler.list = async () => [];
+  buildScenario('missing-alarm', ({ services: { alarmScheduler } }) => {
+    alarmScheduler.list = async () =>
+      alarmScheduler
+        .getScheduledAlarms()
+        .filter(({ settings }) => settings.kind !== 'wake');
   }),
-  buildScenario(
-    'unreachable',
-    ({ services }) => services.network.setAirplaneMode(true),
-    'Try again',
+  buildScenario('unreachable', ({ services }) =>
+    services.network.setAirplaneMode(true),
   ),
-  buildScenario(
-    'reconnect',
-    ({ alarmStore }) => alarmStore.setState({ deviceId: null }),
-    'Reconnect',
+  buildScenario('no-push', ({ services }) => services.push.setToken(null)),
+  buildScenario('reconnect', ({ alarmStore }) =>
+    alarmStore.setState({ deviceId: null }),
   ),
 ];

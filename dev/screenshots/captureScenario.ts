@@ -10,6 +10,7 @@ export const OUTPUT_DIRECTORY = 'screenshots';
 // The character never stops moving, so there is no idle state to wait for.
 const TRANSITION_DURATION_MS = 700;
 const RESTYLE_DURATION_MS = 150;
+const SCENARIO_TIMEOUT_MS = 120_000;
 
 /** Writes one screenshot per color scheme, and returns the errors that occurred. */
 export async function captureScenario(
@@ -24,6 +25,8 @@ export async function captureScenario(
     if (message.type() === 'error') recordError(message.text());
   }
   page.on('pageerror', recordError).on('console', recordConsoleError);
+  // page.evaluate() has no timeout, and closing the page makes it reject.
+  const timer = setTimeout(() => page.close(), SCENARIO_TIMEOUT_MS);
 
   try {
     const { expectedError, steps } = await page.evaluate(
@@ -32,6 +35,9 @@ export async function captureScenario(
     );
     // The app renders nothing until its fonts have loaded.
     await page.locator('#root > *').first().waitFor();
+    await page.waitForFunction(() =>
+      Array.from(document.images).every((image) => image.complete),
+    );
     for (const step of steps) await performStep(page, step);
     await page.waitForTimeout(TRANSITION_DURATION_MS);
 
@@ -46,6 +52,7 @@ export async function captureScenario(
   } catch (error) {
     return [...errors, String(error)];
   } finally {
+    clearTimeout(timer);
     page.off('pageerror', recordError).off('console', recordConsoleError);
   }
 }

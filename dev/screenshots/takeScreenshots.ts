@@ -64,6 +64,7 @@ async function captureScenarios(
       console.error(`     ${error}`);
       process.exitCode = 1;
     }
+    if (page.isClosed()) throw new Error(`scenario ${name} timed out`);
   }
 }
 
