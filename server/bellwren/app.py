@@ -39,6 +39,8 @@ def create_app(async_mode: sockets.AsyncMode = "threading") -> APIFlask:
     task_queue.schedule_task(app, expire_commands.name, EXPIRY_INTERVAL_SECONDS)
     task_queue.schedule_task(app, retention.purge_old_rows.name, retention.PURGE_INTERVAL_SECONDS)
 
-    hop_count = settings.trusted_proxy_hops
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=hop_count, x_proto=hop_count)  # type: ignore[method-assign]
+    if settings.trusted_proxy_hops:
+        # Proxies append to X-Forwarded-For but replace X-Forwarded-Proto, which has one value.
+        proxy_fix = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_hops, x_proto=1)
+        app.wsgi_app = proxy_fix  # type: ignore[method-assign]
     return app

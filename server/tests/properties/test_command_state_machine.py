@@ -51,8 +51,11 @@ class CommandMachine(RuleBasedStateMachine):
         self.deadlines_by_command_id = {}
 
     @initialize(target=alarm_ids)
-    def create_first_alarm(self):
-        return self.create_alarm(0, 7)
+    def set_first_alarm(self):
+        alarm_id = self.create_alarm(assistant_index=0, hour=7)
+        self.check_state_transitions()
+        self.sync_and_check_agreement(is_order_reversed=False)
+        return alarm_id
 
     @rule(target=alarm_ids, assistant_index=st.integers(0, 1), hour=hours)
     def create_alarm(self, assistant_index, hour):
@@ -91,9 +94,10 @@ class CommandMachine(RuleBasedStateMachine):
 
     @rule(alarm_id=alarm_ids, hour=st.none() | hours)
     def edit_or_delete_on_device(self, alarm_id, hour):
+        # This snapshot is outdated by the time that it arrives.
+        self.device.take_snapshot()
         if alarm := self.device.alarms.get(alarm_id):
             self.device.write_alarm(alarm_id, alarm | {"hour": hour} if hour else None)
-        self.device.take_snapshot()
 
     @precondition(lambda self: self.device.requests)
     @rule(data=st.data())
