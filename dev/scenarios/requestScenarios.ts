@@ -11,6 +11,8 @@ import type {
 
 const TRAIN_REQUEST = 'Leave for the train at ten past eight on weekdays';
 const WAKE_REQUEST = 'Wake me at 7:15 tomorrow';
+// A browser scrolls the page to a field that is filled while still off screen.
+const SHEET_OPENING_MS = 1200;
 
 const LISTENING_STEPS: InteractionStep[] = [
   { tap: 'Speak a request' },
@@ -18,7 +20,11 @@ const LISTENING_STEPS: InteractionStep[] = [
 ];
 
 function createTypingSteps(text: string): InteractionStep[] {
-  return [{ tap: 'Type a request' }, { type: text, into: 'Alarm request' }];
+  return [
+    { tap: 'Type a request' },
+    { waitMs: SHEET_OPENING_MS },
+    { type: text, into: 'Alarm request' },
+  ];
 }
 
 function createTypedScenario(name: string, text: string): Scenario {

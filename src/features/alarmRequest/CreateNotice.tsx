@@ -6,6 +6,7 @@ import { PRO_ALARM_LIMIT } from '~/domain/limit';
 import type { DraftStore } from '~/features/alarmRequest/requestDraft';
 import { useCreateBlocker } from '~/features/alarmRequest/useCreateBlocker';
 import { useSheetNavigation } from '~/features/alarmRequest/useSheetNavigation';
+import { useAlarmPermission } from '~/features/alarms/useAlarmPermission';
 import { useRuntime } from '~/hooks/useRuntime';
 
 /** Says why Create is unavailable or has failed. */
@@ -14,7 +15,8 @@ export function CreateNotice({
 }: {
   draftStore: DraftStore;
 }): ReactElement | null {
-  const { services, settingsStore } = useRuntime();
+  const { settingsStore } = useRuntime();
+  const { openSettings } = useAlarmPermission();
   const { isPro, limit } = useStore(
     settingsStore,
     (state) => state.entitlement,
@@ -27,10 +29,6 @@ export function CreateNotice({
   const openScreen = useSheetNavigation();
 
   if (blocker === 'permission_denied') {
-    const openSettings = (): Promise<void> =>
-      services.alarmScheduler
-        .openSettings('alarms')
-        .catch(services.crashReporter.reportError);
     return (
       <Notice
         tone="error"

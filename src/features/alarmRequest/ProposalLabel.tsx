@@ -49,7 +49,7 @@ export function ProposalLabel({ label, kind, onChange }: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { flexGrow: 1, flexBasis: 160, justifyContent: 'center' },
+  field: { flexGrow: 1, flexBasis: 130, justifyContent: 'center' },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: spacing.md + ICON_SIZE + spacing.sm,

@@ -16,6 +16,7 @@ import {
   describeOtherTime,
   REJECTION_TEXT,
 } from '~/features/alarmRequest/proposalText';
+import { useCompactWindow } from '~/hooks/useCompactWindow';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
 import { useNow } from '~/hooks/useNow';
 import { spacing } from '~/theme';
@@ -32,6 +33,7 @@ export function ProposalTime({
   onChange,
 }: Props): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isCompact = useCompactWindow();
   const is24Hour = useIs24Hour();
   const firstRing = describeFirstRing(settings, useNow());
   const caption = firstRing ?? REJECTION_TEXT.past_date.title;
@@ -50,7 +52,7 @@ export function ProposalTime({
         onPress={openPicker}
         style={styles.timeButton}
       >
-        <KindIcon kind={settings.kind} />
+        {!isCompact && <KindIcon kind={settings.kind} />}
         <View style={styles.text}>
           <TimeText time={settings} variant="largeTitle" />
           <AppText

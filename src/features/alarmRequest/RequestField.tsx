@@ -7,6 +7,7 @@ import { Icon } from '~/components/Icon';
 import { IconButton } from '~/components/IconButton';
 import { PressableOpacity } from '~/components/PressableOpacity';
 import { MAX_REQUEST_LENGTH } from '~/domain/parser/parseAlarmRequest';
+import { useCompactWindow } from '~/hooks/useCompactWindow';
 import {
   createThemedStyles,
   getMaxFontScale,
@@ -20,7 +21,6 @@ import {
 type Props = {
   inputRef: RefObject<TextInput | null>;
   text: string;
-  autoFocus: boolean;
   isListening: boolean;
   onChangeText: (text: string) => void;
   onMicrophonePress: () => void;
@@ -29,33 +29,30 @@ type Props = {
 export function RequestField({
   inputRef,
   text,
-  autoFocus,
   isListening,
   onChangeText,
   onMicrophonePress,
 }: Props): ReactElement {
   const colors = useColors();
   const styles = useStyles();
+  const textStyle = useCompactWindow() ? typography.body : typography.bodyLarge;
 
   return (
     <View style={styles.field}>
       <BottomSheetTextInput
         ref={inputRef}
         aria-label="Alarm request"
-        placeholder={
-          isListening ? 'Say when, and what for' : 'When, and what for?'
-        }
+        placeholder="When, and what for?"
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.accent}
         value={text}
         onChangeText={onChangeText}
-        autoFocus={autoFocus}
         maxLength={MAX_REQUEST_LENGTH}
-        maxFontSizeMultiplier={getMaxFontScale(typography.bodyLarge.fontSize)}
+        maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize)}
         multiline
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
-        style={styles.input}
+        style={[styles.input, textStyle]}
       />
       {text !== '' && !isListening && (
         <PressableOpacity
@@ -89,7 +86,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   input: {
-    ...typography.bodyLarge,
     flex: 1,
     maxHeight: 160,
     paddingHorizontal: 0,

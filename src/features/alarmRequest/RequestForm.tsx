@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, type RefObject, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -21,20 +21,23 @@ import {
 import { spacing } from '~/theme';
 
 /** The height of a typical proposal, so that the field does not move as one appears. */
-const MIN_FORM_HEIGHT = 372;
+export const MIN_FORM_HEIGHT = 406;
 
 export type RequestFormProps = {
   draftStore: DraftStore;
   initialMode: InputMode;
+  inputRef: RefObject<TextInput | null>;
+  onHeightChange: (height: number) => void;
   onListeningChange?: (isListening: boolean) => void;
 };
 
 export function RequestForm({
   draftStore,
   initialMode,
+  inputRef,
+  onHeightChange,
   onListeningChange,
 }: RequestFormProps): ReactElement {
-  const inputRef = useRef<TextInput>(null);
   const text = useStore(draftStore, (draft) => draft.text);
   const reading = useDraftReading(draftStore);
   const { isListening, speechError, startListening, stopListening, enterText } =
@@ -57,15 +60,14 @@ export function RequestForm({
   }
 
   return (
-    <BottomSheetScrollView
-      enableFooterMarginAdjustment
-      keyboardShouldPersistTaps="handled"
-    >
-      <View style={styles.form}>
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View
+        style={styles.form}
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      >
         <RequestField
           inputRef={inputRef}
           text={text}
-          autoFocus={initialMode === 'keyboard'}
           isListening={isListening}
           onChangeText={enterText}
           onMicrophonePress={isListening ? stopListening : startListening}

@@ -1,23 +1,33 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  BottomSheetFooter,
-  type BottomSheetFooterProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
-import { BackHandler, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { BackHandler } from 'react-native';
+import type { TextInput } from 'react-native-gesture-handler';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { CreateButton } from '~/features/alarmRequest/CreateButton';
 import { ModalContainer } from '~/features/alarmRequest/ModalContainer';
 import {
+  MIN_FORM_HEIGHT,
   RequestForm,
   type RequestFormProps,
 } from '~/features/alarmRequest/RequestForm';
+import { useBottomPadding } from '~/hooks/useBottomPadding';
 import { createThemedStyles, radius, spacing } from '~/theme';
 
-type Props = RequestFormProps & { onCreate: () => void; onClose: () => void };
+const ANIMATION_CONFIG = { duration: 250 };
+const HANDLE_AND_BUTTON_HEIGHT = 85;
+
+type Props = Omit<RequestFormProps, 'inputRef' | 'onHeightChange'> & {
+  onCreate: () => void;
+  onClose: () => void;
+};
 
 function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
@@ -40,8 +50,15 @@ export function RequestSheet({
   const styles = useStyles();
   const modalRef = useRef<BottomSheetModal>(null);
   const topInset = useSafeAreaInsets().top + spacing.sm;
-  const windowHeight = useWindowDimensions().height;
-  const { draftStore } = formProps;
+  const { draftStore, initialMode } = formProps;
+  const inputRef = useRef<TextInput>(null);
+  const [hasOpened, setHasOpened] = useState(false);
+  const [formHeight, setFormHeight] = useState(MIN_FORM_HEIGHT);
+  const height = Math.min(
+    formHeight + HANDLE_AND_BUTTON_HEIGHT + useBottomPadding(),
+    useSafeAreaFrame().height - topInset,
+  );
+  const snapPoints = useMemo(() => [height], [height]);
 
   useEffect(() => {
     modalRef.current?.present();
@@ -55,14 +72,10 @@ export function RequestSheet({
     return () => subscription.remove();
   }, []);
 
-  const renderFooter = useCallback(
-    (props: BottomSheetFooterProps) => (
-      <BottomSheetFooter {...props}>
-        <CreateButton draftStore={draftStore} onCreate={onCreate} />
-      </BottomSheetFooter>
-    ),
-    [draftStore, onCreate],
-  );
+  // `autoFocus` would focus the field while it is still off screen.
+  useEffect(() => {
+    if (hasOpened && initialMode === 'keyboard') inputRef.current?.focus();
+  }, [hasOpened, initialMode]);
 
   return (
     <BottomSheetModal
@@ -71,18 +84,26 @@ export function RequestSheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
       topInset={topInset}
-      maxDynamicContentSize={windowHeight - topInset}
+      // Dynamic sizing measures only the scroll view, and not the button below it.
+      enableDynamicSizing={false}
+      snapPoints={snapPoints}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
-      footerComponent={renderFooter}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={(index) => setHasOpened(index >= 0)}
       onDismiss={onClose}
     >
-      <RequestForm {...formProps} />
+      <RequestForm
+        {...formProps}
+        inputRef={inputRef}
+        onHeightChange={setFormHeight}
+      />
+      <CreateButton draftStore={draftStore} onCreate={onCreate} />
     </BottomSheetModal>
   );
 }

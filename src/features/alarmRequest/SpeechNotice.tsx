@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '~/components/Notice';
+import { useErrorHandler } from '~/hooks/useErrorHandler';
 import { useRuntime } from '~/hooks/useRuntime';
 import type { SpeechError } from '~/services/speechRecognizer';
 
@@ -31,13 +32,15 @@ const SPEECH_ERROR_TEXT: Record<
 type Props = { error: SpeechError; onRetry: () => void; onType: () => void };
 
 export function SpeechNotice({ error, onRetry, onType }: Props): ReactElement {
-  const { alarmScheduler, crashReporter } = useRuntime().services;
+  const { alarmScheduler } = useRuntime().services;
+  const handleError = useErrorHandler(
+    "That didn't work. Find Bellwren in your phone's Settings.",
+  );
   const typeAction = { label: 'Type instead', onPress: onType };
   const retryAction = { label: 'Listen again', onPress: onRetry };
   const settingsAction = {
     label: 'Open Settings',
-    onPress: () =>
-      alarmScheduler.openSettings('app').catch(crashReporter.reportError),
+    onPress: () => alarmScheduler.openSettings('app').catch(handleError),
   };
   const actionsByError = {
     denied: [settingsAction, typeAction],
