@@ -38,14 +38,14 @@ async function ringAlarm(
 export const ROOM_SCENARIOS: Scenario[] = [
   ...Object.entries(LIGHTING_HOURS).map(([period, hour]): Scenario => ({
     name: `room-${period}`,
-    arrange: async (runtime) => {
+    async arrange(runtime: ScenarioRuntime): Promise<void> {
       setTimeOfDay(runtime, hour, 10);
       await addSampleAlarms(runtime);
     },
   })),
   {
     name: 'room-wide-times',
-    arrange: async (runtime) => {
+    async arrange(runtime: ScenarioRuntime): Promise<void> {
       await addAlarm(runtime, { ...WAKE_ALARM, hour: 10, minute: 0 });
       await addAlarm(runtime, {
         ...TRAIN_ALARM,
@@ -62,7 +62,7 @@ export const ROOM_SCENARIOS: Scenario[] = [
   },
   {
     name: 'room-24-hour',
-    arrange: async (runtime) => {
+    async arrange(runtime: ScenarioRuntime): Promise<void> {
       runtime.services.clock.set24HourFormat(true);
       await addAlarm(runtime, WAKE_ALARM);
       await addAlarm(runtime, BINS_ALARM);
@@ -95,14 +95,14 @@ export const RINGING_SCENARIOS: Scenario[] = [
   },
   {
     name: 'ringing-boring-mode',
-    arrange: async (runtime) => {
+    async arrange(runtime: ScenarioRuntime): Promise<void> {
       runtime.settingsStore.setState({ boringMode: true });
       await ringAlarm(runtime, WAKE_ALARM);
     },
   },
   {
     name: 'ringing-stop-failed',
-    arrange: async (runtime) => {
+    async arrange(runtime: ScenarioRuntime): Promise<void> {
       await ringAlarm(runtime, {
         ...DENTIST_ALARM,
         label: 'Call the dentist about moving Thursday to the following week',

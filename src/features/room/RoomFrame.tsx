@@ -12,6 +12,8 @@ import type { Size } from '~/features/room/drawing/artwork';
 import { radius } from '~/theme';
 
 const INITIAL_SIZE = { width: 360, height: 500 };
+// Below this height the artwork is unrecognizable, so the frame stays empty.
+const MIN_HEIGHT = 120;
 
 type Props = { children: (size: Size) => ReactNode; testID?: string };
 
@@ -35,7 +37,7 @@ export function RoomFrame({ children, testID }: Props): ReactElement {
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={styles.frame}
     >
-      {width > 0 && height > 0 && children(size)}
+      {width > 0 && height >= MIN_HEIGHT && children(size)}
     </View>
   );
 }

@@ -17,7 +17,7 @@ export type Lighting = {
   isLampOn: boolean;
 };
 
-export const LIGHTING: Record<LightingPeriod, Lighting> = {
+const LIGHTING: Record<LightingPeriod, Lighting> = {
   dawn: {
     period: 'dawn',
     ambientTint: '#FAEAEA',

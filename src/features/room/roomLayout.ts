@@ -36,8 +36,8 @@ const SHELF_OBJECT_HEIGHT = 84;
 const SHELF_CAPTION_HEIGHT = 38;
 const COMPACT_SCENE_HEIGHT = 250;
 const FULL_SCENE_HEIGHT = 355;
-const GARLAND_HEIGHT = 30;
-const WINDOW_TOP = -224;
+const MIN_GARLAND_GAP = 16;
+const CLOSE_UP_MAX_GARLAND_Y = -256;
 
 // Wider than the artwork, so that no other instrument is cut by the edge of a close-up.
 const CLOSE_UP_ROOM_WIDTH = 380;
@@ -117,7 +117,7 @@ export function getRoomLayout({ width, height }: Size): RoomLayout {
         width: width / scale,
         height: height / scale,
       },
-      hasGarland: ceilingGap >= GARLAND_HEIGHT,
+      hasGarland: ceilingGap >= MIN_GARLAND_GAP,
     },
   };
 }
@@ -143,6 +143,6 @@ export function getCloseUpLayout(
     character: CLOSE_UP_ENTRANCE,
     scale,
     viewport: { x, y, width, height },
-    hasGarland: WINDOW_TOP - y >= GARLAND_HEIGHT,
+    hasGarland: y <= CLOSE_UP_MAX_GARLAND_Y,
   };
 }

@@ -11,7 +11,7 @@ import {
   type CharacterFrame,
 } from '~/features/room/character/characterFrame';
 
-export const TRANSITION_SECONDS = 0.5;
+const TRANSITION_SECONDS = 0.5;
 // At this offset every animation has finished its entrance and is between blinks and hops.
 const STILL_FRAME_SECONDS = 1.25;
 

@@ -14,6 +14,7 @@ import {
 import { LampGlow } from '~/features/room/scenery/LampGlow';
 import { RoomWindow } from '~/features/room/scenery/RoomWindow';
 
+const GARLAND_OFFSET_Y = -5;
 const LAMP_OFFSET_X = 26;
 
 type Props = {
@@ -32,7 +33,7 @@ export const Scenery = memo(function Scenery({
     <>
       <Drawing artwork={createBackdropArtwork(layout, lighting)} />
       {layout.hasGarland && (
-        <Group x={viewport.x} y={viewport.y}>
+        <Group x={viewport.x} y={viewport.y + GARLAND_OFFSET_Y}>
           <Drawing
             artwork={applyTint(
               createGarlandArtwork(viewport.width),

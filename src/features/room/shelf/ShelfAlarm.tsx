@@ -21,7 +21,7 @@ import { useIs24Hour } from '~/hooks/useIs24Hour';
 import { useNow } from '~/hooks/useNow';
 import { fontFamilies } from '~/theme';
 
-const CAPTION_BOUNDS = { x: -56, y: 13, width: 112, height: 22 };
+const CAPTION_BOUNDS = { x: -54, y: 13, width: 108, height: 22 };
 
 type Props = { alarm: Alarm; captionColor: string; onPress: () => void };
 
@@ -60,7 +60,7 @@ export function ShelfAlarm({
       <View style={[useBoundsStyle(CAPTION_BOUNDS), styles.captionArea]}>
         <Text
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.1}
           numberOfLines={1}
           style={[
             styles.caption,
