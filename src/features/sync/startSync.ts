@@ -1,7 +1,10 @@
 import { reconcileAlarms } from '~/features/alarms/reconcileAlarms';
 import { refreshEntitlement } from '~/features/billing/entitlement';
 import { subscribeToServerEvents } from '~/features/sync/serverEventSubscription';
-import { syncWithServer } from '~/features/sync/syncWithServer';
+import {
+  enqueueExchange,
+  syncWithServer,
+} from '~/features/sync/syncWithServer';
 import type { Unsubscribe } from '~/services/types';
 import type { AlarmState } from '~/state/alarmStore';
 import type { Runtime } from '~/state/runtime';
@@ -54,7 +57,7 @@ export function startSync(runtime: Runtime): Unsubscribe {
       if (isForeground) refreshAll(runtime);
     }),
     runtime.alarmStore.subscribe((state, previousState) => {
-      if (isLocalChange(state, previousState)) void syncWithServer(runtime);
+      if (isLocalChange(state, previousState)) void enqueueExchange(runtime);
     }),
   ];
   refreshAll(runtime);

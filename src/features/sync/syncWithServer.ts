@@ -23,11 +23,16 @@ async function exchangeState(runtime: Runtime): Promise<void> {
   }
 }
 
+/** A call during an exchange queues one more. Never rejects. */
+export function enqueueExchange(runtime: Runtime): Promise<void> {
+  return runtime.serverQueue.runCoalesced('sync', () => exchangeState(runtime));
+}
+
 /**
  * Reconciles the alarms, which needs no network, and then exchanges state with
- * the server. A call during a sync queues one more. Never rejects.
+ * the server. Never rejects.
  */
 export async function syncWithServer(runtime: Runtime): Promise<void> {
   await reconcileAlarms(runtime);
-  await runtime.serverQueue.runCoalesced('sync', () => exchangeState(runtime));
+  await enqueueExchange(runtime);
 }

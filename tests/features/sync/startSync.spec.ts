@@ -90,6 +90,21 @@ it("tells the server when the user deletes an assistant's alarm", async () => {
   expect(runtime.services.server.getDevice().alarms).toEqual([]);
 });
 
+it('reschedules once per sync if the system keeps losing an alarm', async () => {
+  await addAssistantAlarm(runtime, connectionId);
+  await flushTasks();
+  const { alarmScheduler } = runtime.services;
+  alarmScheduler.removeAllAlarms();
+  const schedule = jest
+    .spyOn(alarmScheduler, 'schedule')
+    .mockResolvedValueOnce();
+
+  runtime.services.push.emitCommand();
+  await flushTasks();
+
+  expect(schedule).toHaveBeenCalledTimes(1);
+});
+
 it('reports a new time zone', async () => {
   runtime.services.clock.setTimeZone('Europe/Berlin');
 
