@@ -51,7 +51,7 @@ export const HOME_SCENARIOS: Scenario[] = [
   ),
   {
     name: 'home-pending',
-    async arrange(runtime) {
+    async arrange(runtime: ScenarioRuntime): Promise<void> {
       await addAlarm(runtime, WAKE_ALARM);
       await addAlarm(runtime, TRAIN_ALARM);
       addPendingAlarm(runtime, DENTIST_ALARM);

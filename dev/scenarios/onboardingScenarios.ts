@@ -19,7 +19,7 @@ export const ONBOARDING_SCENARIOS: Scenario[] = [
   },
   {
     name: 'onboarding-permission-denied',
-    arrange(runtime) {
+    arrange(runtime: ScenarioRuntime): void {
       arrangeFirstLaunch(runtime);
       runtime.services.alarmScheduler.setPromptResponse('denied');
     },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Icon, type IconName } from '~/components/Icon';
 import { type Action, TextButton } from '~/components/TextButton';
+import { useCompactWindow } from '~/hooks/useCompactWindow';
 import { useLargeText } from '~/hooks/useLargeText';
 import { radius, spacing, type Tone, TONES, useColors } from '~/theme';
 
@@ -25,6 +26,7 @@ export function Banner({
 }: Props): ReactElement {
   const colors = useColors();
   const isLargeText = useLargeText();
+  const isCompact = useCompactWindow();
   const { foreground, background } = TONES[tone];
 
   return (
@@ -35,7 +37,7 @@ export function Banner({
         { backgroundColor: colors[background] },
       ]}
     >
-      {!isLargeText && <Icon name={icon} color={foreground} />}
+      {!isLargeText && !isCompact && <Icon name={icon} color={foreground} />}
       <View
         accessible
         aria-live="polite"

@@ -57,6 +57,7 @@ export function Button({
         variant === 'plain'
           ? styles.plain
           : { backgroundColor: colors[background] },
+        disabled && variant === 'plain' && styles.disabledPlain,
         style,
       ]}
     >
@@ -92,5 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   plain: { minHeight: MIN_TOUCH_SIZE },
+  disabledPlain: { opacity: 0.5 },
   label: { flexShrink: 1 },
 });

@@ -10,7 +10,6 @@ import { type ColorRole, spacing, type TextVariant } from '~/theme';
 type Props = {
   title: string;
   titleVariant?: TextVariant;
-  maxTitleLines?: number;
   subtitle?: string;
   value?: string;
   icon?: IconName;
@@ -23,7 +22,6 @@ type Props = {
 export function ListRow({
   title,
   titleVariant = 'body',
-  maxTitleLines,
   subtitle,
   value,
   icon,
@@ -42,9 +40,7 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.text}>
-        <AppText variant={titleVariant} numberOfLines={maxTitleLines}>
-          {title}
-        </AppText>
+        <AppText variant={titleVariant}>{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" color="onSurfaceVariant">
             {subtitle}

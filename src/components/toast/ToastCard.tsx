@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { AppText } from '~/components/AppText';
 import { Icon } from '~/components/Icon';
 import { TextButton } from '~/components/TextButton';
 import type { ToastContent } from '~/components/toast/showToast';
-import { createThemedStyles, radius, spacing } from '~/theme';
+import { createThemedStyles, FADE_DURATION_MS, radius, spacing } from '~/theme';
 
 const TYPE_ICONS = {
   success: { name: 'checkmark-circle', color: 'inverseAccent' },
@@ -29,7 +29,10 @@ export function ToastCard({
   }
 
   return (
-    <View style={styles.card}>
+    <Animated.View
+      entering={FadeInDown.duration(FADE_DURATION_MS)}
+      style={styles.card}
+    >
       <Icon {...TYPE_ICONS[type]} />
       <AppText variant="label" color="onInverseSurface" style={styles.message}>
         {message}
@@ -41,13 +44,13 @@ export function ToastCard({
           onPress={handleActionPress}
         />
       )}
-    </View>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    minHeight: 56,
+    minHeight: 64,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,11 +7,9 @@ import Toast, {
 import type { ToastContent } from '~/components/toast/showToast';
 import { ToastCard } from '~/components/toast/ToastCard';
 import { useBottomPadding } from '~/hooks/useBottomPadding';
-import { useReduceMotion } from '~/hooks/useReduceMotion';
-import { FADE_DURATION_MS } from '~/theme';
 
 /** Keeps the request bar and a screen's footer button uncovered. */
-const FOOTER_CLEARANCE = 72;
+const FOOTER_CLEARANCE = 68;
 
 const toastConfig: ToastConfig = {
   // The library keeps a hidden toast mounted, where screen readers would still find it.
@@ -21,7 +19,6 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const bottomPadding = useBottomPadding();
-  const duration = useReduceMotion() ? 0 : FADE_DURATION_MS;
 
   return (
     <Toast
@@ -29,7 +26,8 @@ export function ToastHost(): ReactElement {
       type="card"
       position="bottom"
       bottomOffset={bottomPadding + FOOTER_CLEARANCE}
-      animationConfig={{ type: 'timing', duration }}
+      // The card animates itself, because the library uses the JavaScript thread on Android.
+      animationConfig={{ type: 'timing', duration: 0 }}
     />
   );
 }

@@ -45,7 +45,7 @@ export function TimeCard({
             {caption}
           </AppText>
           <View style={styles.editIcon}>
-            <Icon name="pencil" size={18} color="accent" />
+            <Icon name="create-outline" size={20} color="accent" />
           </View>
         </Card>
       </PressableOpacity>

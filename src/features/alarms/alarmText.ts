@@ -3,8 +3,6 @@ import { isInPast } from '~/domain/schedule';
 import { formatSchedule } from '~/domain/scheduleFormat';
 import type { ZonedTime } from '~/domain/zonedTime';
 
-export const EMPTY_HINT = 'Ask your assistant or tell me here';
-
 /** Returns the schedule and the source, such as "Mon–Fri · Claude". */
 export function formatAlarmCaption(alarm: Alarm, now: ZonedTime): string {
   // The date is obsolete, because turning the alarm on moves it to the next occurrence.

@@ -34,7 +34,7 @@ export function HomeHeader({
       <View style={styles.titleRow}>
         {isBoringMode || !nextRing ? (
           <AppText role="heading" variant={titleVariant}>
-            {isBoringMode ? 'Alarms' : 'All quiet'}
+            {isBoringMode ? 'Alarms' : 'Bellwren'}
           </AppText>
         ) : (
           <TimeText

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ListGroup } from '~/components/ListGroup';
-import { ListRow } from '~/components/ListRow';
+import { AppText } from '~/components/AppText';
+import { Card } from '~/components/Card';
+import { Icon } from '~/components/Icon';
+import { PressableOpacity } from '~/components/PressableOpacity';
 import type { Alarm } from '~/domain/alarm';
 import { summarizeActivity } from '~/features/home/activitySummary';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
 import { useNow } from '~/hooks/useNow';
 import { useRuntime } from '~/hooks/useRuntime';
+import { spacing } from '~/theme';
 
 const TYPE_ICONS = {
   assistant: 'sparkles',
@@ -37,17 +41,43 @@ export function LatestActivityRow({
   );
 
   return (
-    <ListGroup>
-      <ListRow
-        icon={TYPE_ICONS[type]}
-        iconColor={type === 'failure' ? 'error' : 'accent'}
-        title={title}
-        titleVariant="calloutStrong"
-        maxTitleLines={2}
-        subtitle={subtitle}
-        value="All alarms"
-        onPress={() => navigation.navigate('Alarms')}
-      />
-    </ListGroup>
+    <PressableOpacity onPress={() => navigation.navigate('Alarms')}>
+      <Card style={styles.card}>
+        <Icon
+          name={TYPE_ICONS[type]}
+          color={type === 'failure' ? 'error' : 'accent'}
+        />
+        <View style={styles.text}>
+          <AppText variant="calloutStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+          <View style={styles.subtitleRow}>
+            <AppText variant="caption" color="onSurfaceVariant">
+              {subtitle}
+            </AppText>
+            <AppText variant="captionStrong" color="accent">
+              All alarms
+            </AppText>
+          </View>
+        </View>
+        <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
+      </Card>
+    </PressableOpacity>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.md,
+  },
+  text: { flex: 1 },
+  subtitleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
+});

@@ -10,7 +10,7 @@ import { useUpcomingRings } from '~/features/home/useUpcomingRings';
 import { Room } from '~/features/room/Room';
 import { spacing } from '~/theme';
 
-const MIN_ROOM_HEIGHT = 220;
+const MIN_ROOM_HEIGHT = 200;
 const MAX_SHELF_ALARM_COUNT = 3;
 
 /** Scrolls only if banners or large text leave the room less than its minimum height. */

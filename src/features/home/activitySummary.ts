@@ -8,7 +8,6 @@ import {
 import { formatTime } from '~/domain/timeFormat';
 import type { ZonedTime } from '~/domain/zonedTime';
 import { describeActivityEvent } from '~/features/activity/activityText';
-import { FAIL_REASON_TEXT } from '~/features/alarms/failReasonText';
 
 export type ActivitySummary = {
   type: 'failure' | ActivityEvent['actor'];
@@ -22,7 +21,7 @@ function summarizeFailures(
 ): ActivitySummary | null {
   const failedAlarms = alarms.filter(({ status }) => status === 'failed');
   const latestAlarm = failedAlarms.at(-1);
-  if (!latestAlarm?.failReason) return null;
+  if (!latestAlarm) return null;
 
   return {
     type: 'failure',
@@ -30,7 +29,7 @@ function summarizeFailures(
       failedAlarms.length === 1
         ? `${formatTime(latestAlarm, is24Hour)} alarm isn't set`
         : `${failedAlarms.length} alarms aren't set`,
-    subtitle: FAIL_REASON_TEXT[latestAlarm.failReason],
+    subtitle: 'Needs attention',
   };
 }
 

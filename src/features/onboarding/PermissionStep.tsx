@@ -33,7 +33,7 @@ export function PermissionStep({
       <OnboardingPage
         step="permission"
         pose="concerned"
-        title="Alarms are off for this app"
+        title={'Alarms are off\nfor this app'}
         message="Bellwren can't set or ring an alarm until you allow alarms in your phone's Settings."
         buttons={
           <>

@@ -1,4 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 
 import { StatusBadge } from '~/components/StatusBadge';
@@ -8,6 +9,7 @@ import { AlarmSummary } from '~/features/alarms/components/AlarmSummary';
 import { AlarmSwitch } from '~/features/alarms/components/AlarmSwitch';
 import { SwipeToDelete } from '~/features/alarms/components/SwipeToDelete';
 import { useAlarmActions } from '~/features/alarms/useAlarmActions';
+import { useAlarmPermission } from '~/features/alarms/useAlarmPermission';
 import { useDisplayStatus } from '~/features/alarms/useDisplayStatus';
 import { useLargeText } from '~/hooks/useLargeText';
 import { createThemedStyles, radius, spacing } from '~/theme';
@@ -26,9 +28,20 @@ export const AlarmRow = memo(function AlarmRow({
   isLast,
 }: Props): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const isLargeText = useLargeText();
   const { saveChanges, deleteAlarm } = useAlarmActions(alarm);
   const status = useDisplayStatus(alarm);
+  const { permission } = useAlarmPermission();
+  const isSwipingRef = useRef(false);
+  const isReasonInBanner =
+    alarm.failReason === 'permission_denied' && permission === 'denied';
+
+  function openAlarm(): void {
+    // Releasing a swipe must not also count as a press.
+    if (isSwipingRef.current) return;
+    navigation.navigate('AlarmDetail', { alarmId: alarm.id });
+  }
 
   return (
     <View
@@ -39,12 +52,18 @@ export const AlarmRow = memo(function AlarmRow({
         isLast && styles.lastCell,
       ]}
     >
-      <SwipeToDelete onDelete={deleteAlarm}>
+      <SwipeToDelete
+        onDelete={deleteAlarm}
+        onSwipingChange={(isSwiping) => {
+          isSwipingRef.current = isSwiping;
+        }}
+      >
         <View style={!isLargeText && styles.row}>
           <AlarmSummary
             alarm={alarm}
             caption={caption}
             status={status}
+            onPress={openAlarm}
             onDelete={deleteAlarm}
           />
           <View style={isLargeText ? styles.controlRow : styles.controlColumn}>
@@ -57,7 +76,7 @@ export const AlarmRow = memo(function AlarmRow({
             <StatusBadge status={status} />
           </View>
         </View>
-        {alarm.failReason && (
+        {alarm.failReason && !isReasonInBanner && (
           <AlarmFailureRow
             failReason={alarm.failReason}
             onRetry={() => saveChanges({ enabled: true })}

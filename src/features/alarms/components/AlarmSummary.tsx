@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
@@ -23,17 +22,18 @@ type Props = {
   alarm: Alarm;
   caption: string;
   status: DisplayStatus;
+  onPress: () => void;
   onDelete: () => void;
 };
 
-/** The pressable part of a row, which opens the alarm. */
+/** The pressable part of a row. Screen readers get a delete action in place of the swipe. */
 export function AlarmSummary({
   alarm,
   caption,
   status,
+  onPress,
   onDelete,
 }: Props): ReactElement {
-  const navigation = useNavigation();
   const is24Hour = useIs24Hour();
   const label = getDisplayLabel(alarm);
   const color = alarm.enabled ? 'onSurface' : 'onSurfaceVariant';
@@ -56,7 +56,7 @@ export function AlarmSummary({
       aria-label={accessibilityLabel}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
-      onPress={() => navigation.navigate('AlarmDetail', { alarmId: alarm.id })}
+      onPress={onPress}
       style={styles.summary}
     >
       <KindIcon kind={alarm.kind} isMuted={!alarm.enabled} />

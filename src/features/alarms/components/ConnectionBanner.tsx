@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner } from '~/components/Banner';
-import { showToast } from '~/components/toast/showToast';
-import { syncWithServer } from '~/features/sync/syncWithServer';
+import { useServerRetry } from '~/features/connections/useServerRetry';
 import { useHasConnections } from '~/hooks/useHasConnections';
 import { useRuntime } from '~/hooks/useRuntime';
 
@@ -20,16 +19,7 @@ export function ConnectionBanner(): ReactElement | null {
     runtime.syncStore,
     (state) => state.serverStatus,
   );
-
-  async function retrySync(): Promise<void> {
-    await syncWithServer(runtime);
-    if (runtime.syncStore.getState().serverStatus === 'unreachable') {
-      showToast({
-        type: 'info',
-        message: 'Still offline. Bellwren keeps trying.',
-      });
-    }
-  }
+  const retryAction = useServerRetry();
 
   if (needsReconnection) {
     return (
@@ -37,7 +27,7 @@ export function ConnectionBanner(): ReactElement | null {
         tone="warning"
         icon="unlink"
         title="Assistants disconnected"
-        message="Connect again so they can set alarms."
+        message="They can't set alarms."
         action={{
           label: 'Reconnect',
           onPress: () => navigation.navigate('Connections'),
@@ -54,8 +44,8 @@ export function ConnectionBanner(): ReactElement | null {
       tone="warning"
       icon="cloud-offline"
       title="Can't reach the server"
-      message="Set alarms still ring. Assistants' requests will wait."
-      action={{ label: 'Try again', onPress: retrySync }}
+      message="Your alarms still ring. New ones from assistants wait."
+      action={retryAction}
     />
   );
 }

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from '~/components/IconTile';
 import { MessageState } from '~/components/MessageState';
 import { TextButton } from '~/components/TextButton';
-import { EMPTY_HINT } from '~/features/alarms/alarmText';
 import { useHasConnections } from '~/hooks/useHasConnections';
 import { spacing } from '~/theme';
 
@@ -22,7 +21,7 @@ export function EmptyAlarmList(): ReactElement {
         </View>
       }
       title="No alarms yet"
-      message={EMPTY_HINT}
+      message="Ask your assistant or tell me here"
     >
       {!hasConnections && (
         <TextButton

@@ -8,15 +8,20 @@ import { AppText } from '~/components/AppText';
 import { Icon } from '~/components/Icon';
 import { createThemedStyles, spacing } from '~/theme';
 
-const DELETE_THRESHOLD = 96;
+const DELETE_THRESHOLD = 80;
 
 type Props = {
   /** Resolves to false if the row remains. */
   onDelete: () => Promise<boolean>;
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 };
 
-export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
+export function SwipeToDelete({
+  onDelete,
+  onSwipingChange,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -32,6 +37,8 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
       // Leaves rightward drags to the navigator's back gesture.
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={handleOpen}
       childrenContainerStyle={styles.content}
       renderRightActions={() => (
