@@ -11,7 +11,7 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import func, select, update
 
 from bellwren.clock import get_current_time
-from bellwren.commands.models import COMMAND_LIFETIME, IS_UNCONFIRMED, Command
+from bellwren.commands.models import COMMAND_LIFETIME, IS_QUEUED_OR_DELIVERED, IS_UNCONFIRMED, Command
 from bellwren.database import begin_transaction
 from bellwren.devices.models import Device, Platform
 from bellwren.push.gateway import InvalidPushTokenError, Push, PushGateway, TemporaryPushError
@@ -101,6 +101,7 @@ def repeat_pushes() -> None:
             statement = (
                 update(Command)
                 .where(
+                    IS_QUEUED_OR_DELIVERED,
                     IS_UNCONFIRMED,
                     Command.requested_at <= get_current_time() - delay,
                     Command.push_count < push_count,
