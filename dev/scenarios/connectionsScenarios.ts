@@ -29,7 +29,7 @@ export const CONNECTIONS_SCENARIOS: Scenario[] = [
   {
     name: 'connections-loading',
     routes,
-    arrange({ services, syncStore }) {
+    arrange: ({ services, syncStore }) => {
       syncStore.setState({ serverStatus: 'unknown' });
       stallCalls(services.apiClient, 'listConnections');
     },
@@ -68,7 +68,7 @@ export const CONNECTIONS_SCENARIOS: Scenario[] = [
   {
     name: 'connections-unreachable',
     routes,
-    async arrange(runtime) {
+    arrange: async (runtime) => {
       addConnections(runtime);
       await syncWithServer(runtime);
       runtime.services.network.setAirplaneMode(true);

@@ -12,7 +12,7 @@ const ENTER_CODE: CallbackStep = {
 
 function buildForegroundStep(elapsedMs: number): CallbackStep {
   return {
-    run({ services }) {
+    run: ({ services }) => {
       services.clock.advanceBy(elapsedMs);
       services.lifecycle.setForeground(true);
     },
@@ -36,7 +36,7 @@ export const PAIR_SCENARIOS: Scenario[] = [
     steps: [
       WAIT_FOR_CODE,
       {
-        run({ services }) {
+        run: ({ services }) => {
           for (const session of services.server.getDevice().pairingSessions) {
             session.codeWords = ['mushroom', 'homework', 'meadow', 'owl'];
           }
@@ -59,6 +59,21 @@ export const PAIR_SCENARIOS: Scenario[] = [
     name: 'pair-match-words',
     routes,
     steps: [WAIT_FOR_CODE, ENTER_CODE, { waitFor: 'Allow' }],
+  },
+  {
+    name: 'pair-long-name',
+    routes,
+    steps: [
+      WAIT_FOR_CODE,
+      {
+        run: ({ services }) =>
+          services.server.enterCode(
+            'Visual Studio Code Insiders (work laptop)',
+            'connectors.staging.assistant.example',
+          ),
+      },
+      { waitFor: 'Allow' },
+    ],
   },
   {
     name: 'pair-allowed',

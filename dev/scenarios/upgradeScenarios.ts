@@ -32,7 +32,7 @@ export const UPGRADE_SCENARIOS: Scenario[] = [
   {
     name: 'upgrade-subscribed',
     routes,
-    async arrange(runtime) {
+    arrange: async (runtime) => {
       await setSubscribed(runtime, true);
       await addUserAlarms(runtime, 8);
     },
@@ -40,7 +40,7 @@ export const UPGRADE_SCENARIOS: Scenario[] = [
   {
     name: 'upgrade-lapsed',
     routes,
-    async arrange(runtime) {
+    arrange: async (runtime) => {
       await setSubscribed(runtime, true);
       await addUserAlarms(runtime, 8);
       await setSubscribed(runtime, false);

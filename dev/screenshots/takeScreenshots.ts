@@ -10,7 +10,7 @@ import {
   parseOptions,
   type ScreenshotOptions,
 } from '~dev/screenshots/options';
-import { exportPreview, servePreview } from '~dev/screenshots/previewExport';
+import { startAppServer } from '~dev/stack/appServer';
 
 // A dev server bundles the app on the first request.
 const NAVIGATION_TIMEOUT_MS = 180_000;
@@ -68,8 +68,10 @@ async function captureScenarios(
   }
 }
 
-async function takeScreenshots(options: ScreenshotOptions): Promise<void> {
-  const url = options.url ?? (await servePreview(exportPreview()));
+async function captureDisplays(
+  url: string,
+  options: ScreenshotOptions,
+): Promise<void> {
   // Without a GPU, software compositing is much faster than Chromium's GPU emulation.
   const browser = await chromium.launch({
     executablePath: findChromiumPath(),
@@ -84,6 +86,17 @@ async function takeScreenshots(options: ScreenshotOptions): Promise<void> {
     console.log(`Screenshots are in ${OUTPUT_DIRECTORY}/`);
   } finally {
     await browser.close();
+  }
+}
+
+async function takeScreenshots(options: ScreenshotOptions): Promise<void> {
+  if (options.url) return captureDisplays(options.url, options);
+
+  const appServer = await startAppServer();
+  try {
+    await captureDisplays(appServer.url, options);
+  } finally {
+    await appServer.stop();
   }
 }
 
