@@ -33,13 +33,12 @@ export function ConnectionsScreen({
     <Screen>
       {isUnreachable && (
         <ServerRetryNotice
+          tone="warning"
           title="Can't reach the server"
           message="Your alarms still ring. Requests from assistants wait until the connection is back."
         />
       )}
-      <Section footnote="Each assistant sees only the alarms it set.">
-        <ConnectionGroup />
-      </Section>
+      <ConnectionGroup />
       <Section title="Connect an assistant">
         <Card style={styles.card}>
           <AppText variant="callout" color="onSurfaceVariant">

@@ -8,7 +8,6 @@ import { Section } from '~/components/Section';
 import { requestAlarmPermission } from '~/features/alarms/requestAlarmPermission';
 import { CheckRow } from '~/features/diagnostics/CheckRow';
 import {
-  type DiagnosticCheck,
   type FixAction,
   getOverallStatus,
   isProblem,
@@ -24,15 +23,15 @@ import type { ScreenProps } from '~/navigation/types';
 const HEADERS = {
   passed: {
     pose: 'waving',
-    message: 'Everything Bellwren can check looks right.',
+    message: 'Bellwren found nothing to fix.',
   },
   failed: {
     pose: 'concerned',
-    message: 'You could miss an alarm until this is fixed.',
+    message: 'You could miss an alarm.',
   },
   warning: {
     pose: 'concerned',
-    message: "This doesn't stop a set alarm from ringing.",
+    message: "This doesn't stop a set alarm.",
   },
   running: { pose: 'listening', message: 'This only takes a moment.' },
 } as const;

@@ -35,6 +35,8 @@ export function UpgradeScreen(): ReactElement {
   const { isAwaitingApproval, runAction, runningAction } = useBillingActions();
   const isLargeText = useLargeText();
   const { isPro } = entitlement;
+  const canPurchase =
+    offer.status === 'available' || offer.status === 'loading';
   const usageText = `You're using ${activeAlarmCount}`;
 
   const footer = isPro ? (
@@ -45,7 +47,7 @@ export function UpgradeScreen(): ReactElement {
       onPress={() => runAction('manage')}
     />
   ) : (
-    offer.status !== 'unavailable' && (
+    canPurchase && (
       <UpgradeActions
         hasPrice={offer.status === 'available'}
         runAction={runAction}

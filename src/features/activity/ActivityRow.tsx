@@ -7,12 +7,12 @@ import { IconTile } from '~/components/IconTile';
 import { KindIcon } from '~/components/KindIcon';
 import { PressableOpacity } from '~/components/PressableOpacity';
 import type { ActivityEvent } from '~/domain/activity';
-import { formatSchedule } from '~/domain/scheduleFormat';
 import { formatTime } from '~/domain/timeFormat';
 import { toWallTime, type ZonedTime } from '~/domain/zonedTime';
 import {
   describeActivityEvent,
   describeActivityFailure,
+  describeActivitySchedule,
   isRemoval,
 } from '~/features/activity/activityText';
 import { useLargeText } from '~/hooks/useLargeText';
@@ -55,8 +55,7 @@ export function ActivityRow({
           variant="caption"
           color={failureText ? 'error' : 'onSurfaceVariant'}
         >
-          {failureText ??
-            `${formatSchedule(settings, now)} at ${formatTime(settings, is24Hour)}`}
+          {failureText ?? describeActivitySchedule(event, now, is24Hour)}
         </AppText>
       </View>
     </>

@@ -1,5 +1,8 @@
 import type { ActivityAction, ActivityEvent } from '~/domain/activity';
+import { formatMonthDay } from '~/domain/dateFormat';
+import { formatRepeatDays } from '~/domain/scheduleFormat';
 import { formatTime } from '~/domain/timeFormat';
+import { toInstant, type ZonedTime } from '~/domain/zonedTime';
 import {
   CANCEL_FAILURE_TEXT,
   FAIL_REASON_TEXT,
@@ -40,6 +43,19 @@ export function describeActivityEvent(
   const unlabelledAlarm =
     action === 'create' ? `an alarm for ${time}` : `the ${time} alarm`;
   return `${assistantName ?? 'You'} ${getVerb(event)} ${quotedLabel || unlabelledAlarm}`;
+}
+
+/** Names the date, because "Tomorrow" is ambiguous in a past event. */
+export function describeActivitySchedule(
+  { settings }: ActivityEvent,
+  now: ZonedTime,
+  is24Hour: boolean,
+): string {
+  const { date, repeatDays } = settings;
+  const days = date
+    ? formatMonthDay(toInstant({ ...settings, date }, now.timeZone), now)
+    : formatRepeatDays(repeatDays);
+  return `${days} at ${formatTime(settings, is24Hour)}`;
 }
 
 export function isRemoval({ action, actor }: ActivityEvent): boolean {

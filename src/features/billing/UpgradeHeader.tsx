@@ -26,7 +26,7 @@ function getHeaderContent(
   const { expiresAt, isPro, limit } = entitlement;
   if (isPro) {
     const period = expiresAt
-      ? ` Paid through ${formatMonthDay(expiresAt, now)}.`
+      ? `\nPaid through ${formatMonthDay(expiresAt, now)}.`
       : '';
     return {
       pose: 'celebrating',

@@ -36,5 +36,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceVariant,
   },
-  address: { flex: 1 },
+  address: { flex: 1, minWidth: 0 },
 }));

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '~/components/Notice';
+import { Notice, type NoticeProps } from '~/components/Notice';
 import { useServerRetry } from '~/features/connections/useServerRetry';
 
-type Props = { title: string; message: string };
+type Props = Pick<NoticeProps, 'message' | 'title' | 'tone'>;
 
 export function ServerRetryNotice(props: Props): ReactElement {
   const retryAction = useServerRetry();
   return (
     <Notice
       {...props}
-      tone="warning"
+
       icon="cloud-offline"
       actions={[retryAction]}
     />

@@ -44,9 +44,11 @@ export function DataDeletion(): ReactElement {
     try {
       await deleteAllData(runtime);
       await syncWithServer(runtime);
-      if (!runtime.alarmStore.getState().isDeletionPending) {
-        showToast({ type: 'success', message: 'All data deleted' });
-      }
+      showToast(
+        runtime.alarmStore.getState().isDeletionPending
+          ? { type: 'info', message: 'Deleted from this phone' }
+          : { type: 'success', message: 'All data deleted' },
+      );
     } catch (error) {
       handleError(error);
     } finally {
@@ -58,6 +60,7 @@ export function DataDeletion(): ReactElement {
     <>
       {isDeletionPending && !isDeleting && (
         <ServerRetryNotice
+          tone="neutral"
           title="Waiting for the server"
           message="Its copy of your data is deleted once it can be reached. Until then, assistants can't set alarms."
         />
