@@ -1,6 +1,6 @@
 import { type Alarm, isActive } from '~/domain/alarm';
 import { getNextRingTime } from '~/domain/schedule';
-import type { ZonedTime } from '~/domain/zonedTime';
+import { MINUTE_MS, type ZonedTime } from '~/domain/zonedTime';
 import type { SystemAlarm } from '~/services/alarmScheduler';
 
 export type UpcomingRing = { alarm: Alarm; ringTime: number };
@@ -20,7 +20,9 @@ export function listUpcomingRings(
     .flatMap((alarm) => {
       const ringTime =
         snoozeEndsById.get(alarm.systemAlarmId) ?? getNextRingTime(alarm, now);
-      return ringTime === null ? [] : [{ alarm, ringTime }];
+      if (ringTime === null) return [];
+      // A snooze ends at any second, and countdowns run between whole minutes.
+      return [{ alarm, ringTime: ringTime - (ringTime % MINUTE_MS) }];
     })
     .sort((first, second) => first.ringTime - second.ringTime);
 }
