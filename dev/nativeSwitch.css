@@ -26,3 +26,18 @@ textarea {
   field-sizing: content;
   outline: none;
 }
+
+/* A Modal covers the device frame, not the control panel beside it. */
+@media (min-width: 760px) {
+  div:has(+ [aria-label='Control panel']) {
+    anchor-name: --device-frame;
+  }
+
+  body:has([aria-label='Control panel']) > div:not(#root):has([aria-modal]) {
+    position: fixed;
+    position-anchor: --device-frame;
+    inset: anchor(top) anchor(right) anchor(bottom) anchor(left);
+    contain: paint;
+    border-radius: 24px;
+  }
+}
