@@ -51,6 +51,12 @@ function expectCancelledAlarmsCannotRing(simulation: Simulation) {
     .map(({ label }) => label);
   const disabledLabels = simulation.alarms
     .filter((alarm) => alarm.inactiveReason === 'disabled')
+    // An alarm that is being turned on is scheduled before it is stored.
+    .filter((alarm) =>
+      simulation.alarmModels.some(
+        (model) => model.id === alarm.id && !model.wasEnablingRequested,
+      ),
+    )
     .map(({ label }) => label);
 
   expect(
@@ -61,6 +67,7 @@ function expectCancelledAlarmsCannotRing(simulation: Simulation) {
       simulation.getSystemAlarms(label),
     ),
   ).toEqual([]);
+  expect(simulation.systemAlarmsAtDisabling).toEqual([]);
 }
 
 function expectCommandsAppliedOnceInOrder({

@@ -40,6 +40,7 @@ function addAlarmModel(
     date: isRepeating ? null : addCalendarDays(today, 1),
     hasBeenDue: false,
     wasRemovalRequested: false,
+    wasEnablingRequested: false,
     wasReportedSet: false,
     wasReportedDeleted: false,
   };
@@ -49,6 +50,11 @@ function addAlarmModel(
 
 function buildModelSettings({ date, label }: AlarmModel, hour: number) {
   return buildSettings({ hour, date, repeatDays: date ? [] : ALL_DAYS, label });
+}
+
+function recordChanges(model: AlarmModel, { enabled }: AlarmChanges) {
+  model.wasRemovalRequested ||= enabled === false;
+  model.wasEnablingRequested ||= enabled === true;
 }
 
 function enqueueCommand(
@@ -121,7 +127,7 @@ const assistantUpdate = defineAction(
       index,
     );
     if (!model) return;
-    model.wasRemovalRequested ||= 'enabled' in changes && !changes.enabled;
+    recordChanges(model, changes);
     enqueueCommand(simulation, model, 'update', changes);
   },
 );
@@ -160,7 +166,7 @@ const userUpdate = defineAction(
   (simulation, { index, changes }) => {
     const model = selectListedModel(simulation, index);
     if (!model) return;
-    model.wasRemovalRequested ||= 'enabled' in changes && !changes.enabled;
+    recordChanges(model, changes);
     observeResult(
       simulation,
       model,

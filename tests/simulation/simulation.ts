@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { AlarmSettings } from '~/domain/alarm';
+import type { Alarm, AlarmSettings } from '~/domain/alarm';
 import { toWallTime } from '~/domain/zonedTime';
+import type { SystemAlarm } from '~/services/alarmScheduler';
 import { createFakeServices } from '~dev/fakes/fakeServices';
 import type { CommandRecord } from '~dev/server/deviceRecord';
 import {
@@ -21,6 +22,7 @@ export type AlarmModel = {
   /** True once the device's calendar has reached `date`, so the alarm may have elapsed. */
   hasBeenDue: boolean;
   wasRemovalRequested: boolean;
+  wasEnablingRequested: boolean;
   wasReportedSet: boolean;
   wasReportedDeleted: boolean;
 };
@@ -30,6 +32,10 @@ export function selectItem<Item>(
   index: number,
 ): Item | undefined {
   return items[index % items.length];
+}
+
+function hasEnabledAlarm(alarms: Alarm[], alarmId: string) {
+  return alarms.some(({ id, enabled }) => id === alarmId && enabled);
 }
 
 /** The device, the server and the model. All of them outlive the app process. */
@@ -42,6 +48,8 @@ export class Simulation {
   readonly acceptedSettings = new Set<AlarmSettings>();
   /** The count of scheduled alarms and the limit, each time that count increased. */
   readonly admissions: { alarmCount: number; limit: number }[] = [];
+  /** The system alarms that an alarm still had when it was stored as turned off. */
+  readonly systemAlarmsAtDisabling: SystemAlarm[] = [];
   process = this.startProcess();
 
   get runtime() {
@@ -108,6 +116,16 @@ export class Simulation {
       for (const result of state.commandResults) {
         if (!previousState.commandResults.includes(result))
           this.appliedCommandIds.push(result.commandId);
+      }
+      for (const alarm of state.alarms) {
+        if (
+          alarm.inactiveReason === 'disabled' &&
+          hasEnabledAlarm(previousState.alarms, alarm.id)
+        ) {
+          this.systemAlarmsAtDisabling.push(
+            ...this.getSystemAlarms(alarm.label),
+          );
+        }
       }
       const countScheduled = ({ alarms }: typeof state) =>
         alarms.filter((alarm) => alarm.systemAlarmId).length;
