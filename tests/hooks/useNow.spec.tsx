@@ -1,0 +1,44 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { HOUR_MS, MINUTE_MS } from '~/domain/zonedTime';
+import { useNow } from '~/hooks/useNow';
+import { RuntimeContext } from '~/hooks/useRuntime';
+import { createTestRuntime } from '~tests/support/testRuntime';
+
+const MINUTE_START = Date.parse('2027-01-13T14:20:00-05:00');
+
+async function renderUseNow() {
+  const runtime = createTestRuntime();
+  runtime.services.clock.setTime('2027-01-13T14:20:45-05:00');
+  const { result } = await renderHook(() => useNow(), {
+    wrapper: ({ children }) => (
+      <RuntimeContext value={runtime}>{children}</RuntimeContext>
+    ),
+  });
+  return { ...runtime.services, result };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('updates at the start of the next minute', async () => {
+  const { clock, result } = await renderUseNow();
+
+  clock.advanceBy(15_000);
+  await act(() => jest.advanceTimersByTime(15_000));
+
+  expect(result.current.instant).toBe(MINUTE_START + MINUTE_MS);
+});
+
+it('updates the instant and time zone on return to the foreground', async () => {
+  const { clock, lifecycle, result } = await renderUseNow();
+
+  clock.advanceBy(HOUR_MS);
+  clock.setTimeZone('Europe/London');
+  await act(() => lifecycle.setForeground(true));
+
+  expect(result.current).toEqual({
+    instant: MINUTE_START + HOUR_MS,
+    timeZone: 'Europe/London',
+  });
+});
