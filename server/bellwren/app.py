@@ -2,7 +2,7 @@ from apiflask import APIFlask
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from bellwren import database, errors, rate_limits, retention, task_queue
+from bellwren import body_limit, database, errors, rate_limits, retention, task_queue
 from bellwren.commands import completion
 from bellwren.commands.tasks import EXPIRY_INTERVAL_SECONDS, expire_commands
 from bellwren.connector import setup as connector_setup
@@ -14,18 +14,17 @@ from bellwren.pairing import setup as pairing_setup
 from bellwren.push import setup as push_setup
 from bellwren.settings import Settings
 
-MAX_BODY_BYTES = 256 * 1024
-
 
 def create_app(async_mode: sockets.AsyncMode = "threading") -> APIFlask:
     settings = Settings()
     app = create_device_api()
     app.json = StrictJSONProvider(app)
-    app.config.update(SETTINGS=settings, MAX_CONTENT_LENGTH=MAX_BODY_BYTES)
+    app.config["SETTINGS"] = settings
 
     database.init_app(app, settings)
     errors.init_app(app)
     rate_limits.init_app(app, settings)
+    body_limit.init_app(app)
     task_queue.init_app(app, settings)
     completion.init_app(app, settings)
     sockets.init_app(app, settings, async_mode)

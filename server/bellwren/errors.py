@@ -7,6 +7,7 @@ from typing import ClassVar
 from apiflask import APIFlask, HTTPError
 from flask import Response, make_response
 
+from bellwren.body_limit import MAX_BODY_BYTES
 from bellwren.database import UNAVAILABLE_ERRORS
 from bellwren.schemas import ApiModel
 
@@ -41,6 +42,11 @@ ERROR_CODES_BY_STATUS = {
     422: "invalid_request",
     429: "rate_limited",
 }
+# For the errors that Flask raises, whose message is only the status phrase.
+ERROR_MESSAGES_BY_STATUS = {
+    400: "The request body must be valid JSON.",
+    413: f"The request body must be at most {MAX_BODY_BYTES} bytes.",
+}
 
 
 def get_error_code(error: HTTPError) -> str:
@@ -50,10 +56,12 @@ def get_error_code(error: HTTPError) -> str:
 
 
 def get_error_message(error: HTTPError) -> str:
+    if isinstance(error, ApiError):
+        return str(error.message)
     if isinstance(error.detail, dict) and "json" in error.detail:
         field_path, messages = next(iter(error.detail["json"].items()))
         return f"{field_path}: {messages[0]}"
-    return str(error.message)
+    return ERROR_MESSAGES_BY_STATUS.get(error.status_code, str(error.message))
 
 
 def render_http_error(error: HTTPError) -> Response:

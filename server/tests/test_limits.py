@@ -1,12 +1,18 @@
 import pytest
 
 from bellwren.alarms.models import Alarm
-from bellwren.app import MAX_BODY_BYTES
+from bellwren.body_limit import MAX_BODY_BYTES
 from tests.support.actors import ToolClient
 from tests.support.factories import count_rows, insert_connection, insert_device
 from tests.support.servers import run_server
 
 REGISTRATION = {"platform": "ios", "timeZone": "UTC"}
+
+
+@pytest.fixture(scope="module")
+def proxied_server(app):
+    with run_server(TRUSTED_PROXY_HOPS="1", ADDRESS_RATE_LIMIT="1/hour") as server:
+        yield server
 
 
 def register_device(client, forwarded_for):
@@ -20,6 +26,17 @@ def test_oversized_body_returns_413(client, device):
     assert (response.status_code, response.json["code"]) == (413, "body_too_large")
 
 
+@pytest.mark.parametrize(("padding_length", "expected_status"), [(1, 200), (MAX_BODY_BYTES, 413)])
+def test_body_limit_applies_to_a_chunked_body(
+    proxied_server, device, padding_length, expected_status
+):
+    chunks = iter([b"{}", b" " * padding_length])
+
+    response = proxied_server.patch("/device", content=chunks, headers=device.headers)
+
+    assert response.status_code == expected_status
+
+
 def test_registration_limit_ignores_x_forwarded_for_by_default(client, override_settings):
     override_settings(address_rate_limit="1/hour")
     register_device(client, "192.0.2.1")
@@ -30,12 +47,11 @@ def test_registration_limit_ignores_x_forwarded_for_by_default(client, override_
     assert "Retry-After" in response.headers
 
 
-def test_client_address_comes_from_the_trusted_proxy_hop():
-    with run_server(TRUSTED_PROXY_HOPS="1", ADDRESS_RATE_LIMIT="1/hour") as server:
-        status_codes = [
-            register_device(server, forwarded_for).status_code
-            for forwarded_for in ("192.0.2.1", "192.0.2.2", "192.0.2.3, 192.0.2.1")
-        ]
+def test_client_address_comes_from_the_trusted_proxy_hop(proxied_server):
+    status_codes = [
+        register_device(proxied_server, forwarded_for).status_code
+        for forwarded_for in ("192.0.2.1", "192.0.2.2", "192.0.2.3, 192.0.2.1")
+    ]
 
     assert status_codes == [201, 201, 429]
 
