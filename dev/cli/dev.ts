@@ -7,7 +7,7 @@ import {
   superviseServices,
 } from '~dev/cli/supervisor';
 import { buildExpoOptions } from '~dev/stack/expo';
-import { isPortListening } from '~dev/stack/ports';
+import { isUrlAvailable } from '~dev/stack/ports';
 
 const READY_MESSAGE = `Bellwren is running. Ctrl-C stops it.
   App        ${APP_URL}
@@ -18,7 +18,7 @@ const appService: Service = {
   ...buildExpoOptions(['start', '--localhost', '--port', String(APP_PORT)], {
     EXPO_PUBLIC_SERVER_URL: PUBLIC_URL,
   }),
-  isReady: () => isPortListening(APP_PORT),
+  isReady: () => isUrlAvailable(`${APP_URL}/status`),
 };
 
 runCommand(async () => {

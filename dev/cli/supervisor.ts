@@ -22,11 +22,15 @@ export async function superviseServices(
   const stopRequested = new Promise((resolve) => {
     for (const signal of STOP_SIGNALS) process.on(signal, resolve);
   });
+  // gevent prints a traceback for each worker that Ctrl-C interrupts.
+  let isOutputMuted = false;
   const children = services.map(
     ({ isReady = async () => true, ...options }) => {
       const child = startProcess({
         ...options,
-        onOutputLine: (line) => console.log(`[${options.name}] ${line}`),
+        onOutputLine(line) {
+          if (!isOutputMuted) console.log(`[${options.name}] ${line}`);
+        },
       });
       return { ...child, ready: child.waitUntilReady(isReady) };
     },
@@ -48,6 +52,7 @@ export async function superviseServices(
       runUntilStopRequest(),
     ]);
   } finally {
+    isOutputMuted = true;
     await Promise.all(children.map((child) => child.stop()));
   }
 }

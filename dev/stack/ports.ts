@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Server } from 'node:net';
 
+const REQUEST_TIMEOUT_MS = 2000;
+
 export function getLoopbackUrl(port: number): string {
   return `http://127.0.0.1:${port}`;
 }
@@ -29,4 +31,11 @@ export function isPortListening(port: number): Promise<boolean> {
       () => false,
     )
     .finally(() => socket.destroy());
+}
+
+export function isUrlAvailable(url: string): Promise<boolean> {
+  return fetch(url, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }).then(
+    (response) => response.ok,
+    () => false,
+  );
 }

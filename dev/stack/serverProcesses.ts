@@ -5,9 +5,7 @@ import {
   startProcess,
 } from '~dev/stack/managedProcess';
 import { getServerExecutable, SERVER_DIRECTORY } from '~dev/stack/paths';
-import { getLoopbackUrl } from '~dev/stack/ports';
-
-const HEALTH_TIMEOUT_MS = 2000;
+import { getLoopbackUrl, isUrlAvailable } from '~dev/stack/ports';
 
 const CELERY_COMMAND_OPTIONS = {
   worker: '--pool=threads',
@@ -55,11 +53,7 @@ export function buildCeleryOptions(
 }
 
 export function isApiHealthy(url: string): Promise<boolean> {
-  const signal = AbortSignal.timeout(HEALTH_TIMEOUT_MS);
-  return fetch(`${url}/health`, { signal }).then(
-    (response) => response.ok,
-    () => false,
-  );
+  return isUrlAvailable(`${url}/health`);
 }
 
 export async function startApi(
