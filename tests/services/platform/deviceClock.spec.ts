@@ -1,0 +1,15 @@
+import { getCalendars } from 'expo-localization';
+
+import { createDeviceClock } from '~/services/platform/deviceClock';
+
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+
+it('returns the new time zone after the system changes it', () => {
+  getCalendars.mockReturnValue([{ timeZone: 'Europe/London' }]);
+  const clock = createDeviceClock();
+  clock.getNow();
+
+  getCalendars.mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
+
+  expect(clock.getNow().timeZone).toBe('Asia/Tokyo');
+});
