@@ -46,10 +46,13 @@ async function stopFaults(simulation: Simulation) {
   lifecycle.setForeground(true);
   await simulation.runUntilIdle();
 
-  // A stale request must not undo the final sync.
+  // A stale snapshot must be ignored, because the app does not send the current one again.
+  // A delayed revocation does take effect, and the app learns of it at its next sync.
   await Promise.allSettled(
     simulation.delayedRequests.map((sendRequest) => sendRequest()),
   );
+  lifecycle.setForeground(true);
+  await simulation.runUntilIdle();
 }
 
 async function runSimulation(startTime: string, actions: Action[]) {
