@@ -7,6 +7,9 @@ MAX_URI_LENGTH = 1024
 # that has others, such as a backslash or a tab.
 URI_PATTERN = re.compile(r"[\w\-.~:/?\[\]@!$&'()*+,;=%]+", re.ASCII)
 
+# DNS labels or the IPv6 loopback, and a port. Werkzeug raises for other hosts in a Location header.
+AUTHORITY_PATTERN = re.compile(r"([\w-]{1,63}(\.[\w-]{1,63})*|\[::1\])(:\d+)?")
+
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 
 # A browser handles these itself instead of opening an app.
@@ -33,10 +36,14 @@ def parse_uri(uri: str) -> SplitResult | None:
         return None
     try:
         parts = urlsplit(uri)
-        is_valid = parts.scheme and parts.port != 0 and "@" not in parts.netloc
+        if not parts.scheme or parts.port == 0:
+            return None
     except ValueError:
         return None
-    return parts if is_valid else None
+    if parts.netloc:
+        return parts if AUTHORITY_PATTERN.fullmatch(parts.netloc) else None
+    # Reassembling the URI would turn such a path into an authority.
+    return None if parts.path.startswith("//") else parts
 
 
 def is_allowed_redirect_uri(uri: str) -> bool:

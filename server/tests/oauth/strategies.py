@@ -6,7 +6,7 @@ from tests.properties.strategies import seeded_settings
 # An example can be a whole sign-in.
 seeded = settings(seeded_settings, max_examples=50)
 
-URI_FRAGMENTS = ["https://", "http://", "app:", "localhost", "[", "]", ":", "99999", "/", "@", "%"]
+URI_FRAGMENTS = ["https://", "app:", "localhost", "[", "]", ":", "99999", "/", "//", "..", "@", "%"]
 EDGE_FRAGMENTS = ["\0", "\ud800", "\r\n", '"', "\\", "é", "⏰", " ", "a" * 3000]
 
 texts = st.text() | st.lists(st.sampled_from(URI_FRAGMENTS + EDGE_FRAGMENTS), max_size=5).map(
