@@ -29,7 +29,7 @@ export const CONNECTIONS_SCENARIOS: Scenario[] = [
   {
     name: 'connections-loading',
     routes,
-    arrange: ({ services, syncStore }) => {
+    arrange({ services, syncStore }: ScenarioRuntime): void {
       syncStore.setState({ serverStatus: 'unknown' });
       stallCalls(services.apiClient, 'listConnections');
     },
@@ -68,7 +68,7 @@ export const CONNECTIONS_SCENARIOS: Scenario[] = [
   {
     name: 'connections-unreachable',
     routes,
-    arrange: async (runtime) => {
+    async arrange(runtime: ScenarioRuntime): Promise<void> {
       addConnections(runtime);
       await syncWithServer(runtime);
       runtime.services.network.setAirplaneMode(true);

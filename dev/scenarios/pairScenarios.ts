@@ -1,6 +1,10 @@
 import { PAIRING_LIFETIME_MS } from '~/features/pairing/pairingSession';
 import { stallCalls } from '~dev/scenarios/sampleData';
-import type { CallbackStep, Scenario } from '~dev/scenarios/scenario';
+import type {
+  CallbackStep,
+  Scenario,
+  ScenarioRuntime,
+} from '~dev/scenarios/scenario';
 
 const routes = [{ name: 'Home' }, { name: 'Pair' }];
 
@@ -36,7 +40,7 @@ export const PAIR_SCENARIOS: Scenario[] = [
     steps: [
       WAIT_FOR_CODE,
       {
-        run: ({ services }) => {
+        run({ services }: ScenarioRuntime): void {
           for (const session of services.server.getDevice().pairingSessions) {
             session.codeWords = ['mushroom', 'homework', 'meadow', 'owl'];
           }

@@ -32,7 +32,7 @@ export const UPGRADE_SCENARIOS: Scenario[] = [
   {
     name: 'upgrade-subscribed',
     routes,
-    arrange: async (runtime) => {
+    async arrange(runtime: ScenarioRuntime): Promise<void> {
       await setSubscribed(runtime, true);
       await addUserAlarms(runtime, 8);
     },
@@ -40,7 +40,7 @@ export const UPGRADE_SCENARIOS: Scenario[] = [
   {
     name: 'upgrade-lapsed',
     routes,
-    arrange: async (runtime) => {
+    async arrange(runtime: ScenarioRuntime): Promise<void> {
       await setSubscribed(runtime, true);
       await addUserAlarms(runtime, 8);
       await setSubscribed(runtime, false);
