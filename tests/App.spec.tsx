@@ -18,6 +18,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// FlatList updates its window on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 let runtime: TestRuntime;
 
 function renderApp(route?: InitialState['routes'][number]) {

@@ -20,6 +20,9 @@ import {
 
 const SWITCH_VALUE_PROP = Platform.OS === 'android' ? 'on' : 'value';
 
+// FlatList updates its window on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 let runtime: TestRuntime;
 
 function renderAlarms() {

@@ -13,6 +13,9 @@ import {
   type TestRuntime,
 } from '~tests/support/testRuntime';
 
+// FlatList updates its window on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 let runtime: TestRuntime;
 
 function renderHome() {

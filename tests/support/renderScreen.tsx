@@ -20,7 +20,7 @@ import { FakeDateTimePicker } from '~dev/fakes/FakeDateTimePicker';
 type RouteName = keyof RootStackParamList;
 type Options = { runtime: Runtime; name?: RouteName; params?: object };
 
-export const SAFE_AREA_METRICS = {
+const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
