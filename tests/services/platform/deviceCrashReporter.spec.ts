@@ -27,7 +27,14 @@ function startCrashReporter(apiKey) {
     .startCrashReporter(apiKey);
 }
 
-let fakeFetch;
+// Assigned once, because Bugsnag wraps the global fetch only once.
+const fakeFetch = jest.fn(async () => ({
+  ok: true,
+  status: 200,
+  headers: new Map(),
+  text: async () => '',
+}));
+global.fetch = fakeFetch;
 
 /** Returns the bodies that the real Bugsnag client has passed to `fetch`. */
 async function getSentReports() {
@@ -42,13 +49,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   ErrorUtils.setGlobalHandler(() => {});
-  fakeFetch = jest.fn(async () => ({
-    ok: true,
-    status: 200,
-    headers: new Map(),
-    text: async () => '',
-  }));
-  global.fetch = fakeFetch;
+  fakeFetch.mockClear();
 });
 
 describe('with an API key', () => {
