@@ -4,7 +4,7 @@ import { extractLabel } from './label/extractLabel';
 import { findIntent } from './mentions/intent';
 import { findUnsupportedReason } from './mentions/unsupportedRequests';
 import { resolveSchedule } from './resolution/resolveSchedule';
-import { createParseContext } from './tokens/tokenize';
+import { tokenizeRequest } from './tokens/tokenize';
 import type { AlarmProposal, ParseResult } from './types';
 
 export const MAX_REQUEST_LENGTH = 500;
@@ -13,12 +13,12 @@ export const MAX_REQUEST_LENGTH = 500;
 export function analyzeAlarmRequest(text: string, now: Date): ParseResult {
   if (text.length > MAX_REQUEST_LENGTH)
     return { proposal: null, reason: 'too_long' };
-  const context = createParseContext(text, now);
-  const unsupportedReason = findUnsupportedReason(context);
+  const tokens = tokenizeRequest(text);
+  const unsupportedReason = findUnsupportedReason(tokens);
   if (unsupportedReason) return { proposal: null, reason: unsupportedReason };
 
-  const intent = findIntent(context);
-  const resolution = resolveSchedule(context, intent.suggestsMorning);
+  const intent = findIntent(tokens);
+  const resolution = resolveSchedule({ tokens, now }, intent.suggestsMorning);
   if (typeof resolution === 'string')
     return { proposal: null, reason: resolution };
 
@@ -26,7 +26,7 @@ export function analyzeAlarmRequest(text: string, now: Date): ParseResult {
   const proposal = {
     ...schedule,
     kind: intent.kind ?? getDefaultKind(schedule.hour),
-    label: extractLabel(context),
+    label: extractLabel(tokens),
     isKindExplicit: intent.kind !== null,
     ...details,
   };

@@ -1,6 +1,6 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '~/components/Button';
@@ -17,12 +17,11 @@ import { useBottomPadding } from '~/hooks/useBottomPadding';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
 import { useNow } from '~/hooks/useNow';
 import { useRuntime } from '~/hooks/useRuntime';
-import { createThemedStyles, spacing } from '~/theme';
+import { spacing } from '~/theme';
 
 type Props = { draftStore: DraftStore; onCreate: () => void };
 
 export function CreateButton({ draftStore, onCreate }: Props): ReactElement {
-  const styles = useStyles();
   const runtime = useRuntime();
   const now = useNow();
   const is24Hour = useIs24Hour();
@@ -64,10 +63,9 @@ export function CreateButton({ draftStore, onCreate }: Props): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   footer: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
-    backgroundColor: colors.background,
   },
-}));
+});

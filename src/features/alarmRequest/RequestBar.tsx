@@ -12,6 +12,8 @@ import {
 } from '~/features/alarmRequest/requestDraft';
 import { RequestSheet } from '~/features/alarmRequest/RequestSheet';
 import type { InputMode } from '~/features/alarmRequest/useRequestInput';
+import { useCompactWindow } from '~/hooks/useCompactWindow';
+import { useLargeText } from '~/hooks/useLargeText';
 import { createThemedStyles, radius, spacing } from '~/theme';
 
 const BAR_HEIGHT = 56;
@@ -23,6 +25,10 @@ type OpenSheet = { initialMode: InputMode; draftStore: DraftStore };
 
 export function RequestBar({ onListeningChange }: Props): ReactElement {
   const styles = useStyles();
+  const isCompact = useCompactWindow();
+  const isLargeText = useLargeText();
+  const placeholder =
+    isCompact || isLargeText ? 'Wake me at 7' : EXAMPLE_REQUESTS.wake;
   const [draftStore, setDraftStore] = useState(createDraftStore);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const draftText = useStore(draftStore, ({ text }) =>
@@ -42,7 +48,7 @@ export function RequestBar({ onListeningChange }: Props): ReactElement {
           color={draftText ? 'onSurface' : 'onSurfaceVariant'}
           numberOfLines={1}
         >
-          {draftText || EXAMPLE_REQUESTS.wake}
+          {draftText || placeholder}
         </AppText>
       </PressableOpacity>
       <IconButton

@@ -27,7 +27,8 @@ export const REJECTION_TEXT: Record<
   },
   invalid_date: {
     title: "I couldn't find a time",
-    message: "That day isn't on the calendar. Check the day and the month.",
+    message:
+      "I can't find that day on the calendar. Check the day and the month.",
   },
   past_date: {
     title: 'That time has passed',

@@ -108,11 +108,8 @@ export function appendTime(
   time: TimeOfDay,
   is24Hour: boolean,
 ): string {
-  // "10:30" to "12:59" would be ambiguous without "AM" or "PM".
-  const timeText = formatTime(
-    time,
-    is24Hour && (time.hour < 10 || time.hour > 12),
-  );
+  // An hour up to 12 could be read either way without "AM" or "PM".
+  const timeText = formatTime(time, is24Hour && time.hour > 12);
   const prefix = text.trim().replace(/(^|\s)at$/i, '');
   return prefix ? `${prefix} at ${timeText}` : timeText;
 }

@@ -1,34 +1,23 @@
-import {
-  applyRules,
-  compilePatterns,
-  createClaimRules,
-  findMatches,
-} from '../tokens/patterns';
-import {
-  hasWord,
-  isContentWord,
-  type ParseContext,
-  setRole,
-  startsClause,
-  type Token,
-} from '../tokens/token';
+import { compilePatterns, findMatches } from '../tokens/patterns';
+import { hasWord, setRole, startsClause, type Token } from '../tokens/token';
 import { ALARM_NOUNS, createWordSet } from '../tokens/vocabulary';
 
 const CREATE_VERBS =
-  'set|setup|make|create|add|put|start|schedule|program|give|get|have|need|want|like|turn|activate|enable|reset|place';
+  'set|setup|make|create|add|put|start|schedule|program|give|get|have|need|want|like|turn|activate|enable|reset|place|keep|arrange|prepare';
 
 const CREATE_PHRASES = compilePatterns(
-  `${CREATE_VERBS} me|us? up|on|in? a|an|the|my|another|1? new?`,
+  `${CREATE_VERBS} me|us? up|on|in? a|an|the|my|another|1? new|more|additional|extra?`,
   'a|an|the|my|another? new',
 );
 
-const COMMAND_RULES = createClaimRules(
+const COMMAND_PHRASES = compilePatterns(
   'hey|hi|hello|ok|yo bellwren|wren|siri|google|alexa|there',
   'please|thanks|bellwren',
-  'that|which|to|it? will|should? wake|wakes me|us up?',
+  'that|which|to|it? will|should? wake|wakes|waking me|us up?',
   'to? get me|us up',
   'to? get me|us out of bed',
   'that|to? remind|reminds|reminding|alert|notify|ping|buzz|nudge|tell|ring|warn|call|beep|alarm me|us',
+  'remind me 2',
   'to? let me|us know',
   'give me a shout|nudge|buzz|ring',
   'give me a heads up',
@@ -37,11 +26,14 @@ const COMMAND_RULES = createClaimRules(
   'is there a|any way',
   'when|once its been?',
   'no later than',
-  '1 more',
+  'i guess|think|suppose',
+  'lets|let me? see|say|think',
   'when|once it is|turns|hits',
   'for me|us',
   'if you can|could|would',
   'you know',
+  'wake up? call',
+  'would|do you mind',
   'from now on',
   'until further notice',
   'local|my time',
@@ -55,16 +47,13 @@ const COMMAND_RULES = createClaimRules(
 /** Alarms that are the topic of a task, as in "test the smoke alarm". */
 const DEVICE_NAMES = createWordSet('smoke fire burglar car house security');
 
-const ALARM_NOUN_SUFFIXES = createWordSet('clock entry set up');
+const ALARM_NOUN_SUFFIXES = createWordSet('clock entry set up ready');
 
-/** True for the "alarm" in "remind me to stop the alarm test". */
+/** True for the "alarm" in "remind me to set the alarm". */
 function isInsideTask(tokens: Token[], nounIndex: number): boolean {
-  const taskStart = tokens.findIndex(
-    ({ word }, index) => word === 'to' && tokens[index - 1]?.role,
-  );
-  return (
-    taskStart !== -1 && tokens.slice(taskStart, nounIndex).some(isContentWord)
-  );
+  return tokens
+    .slice(0, nounIndex)
+    .some(({ word }, index) => word === 'to' && tokens[index - 1]?.role);
 }
 
 function startsNewPhrase(token: Token): boolean {
@@ -75,8 +64,7 @@ function startsNewPhrase(token: Token): boolean {
 }
 
 /** Claims "set a" and "alarm" in "set a bedtime alarm", which leaves "bedtime". */
-function claimAlarmNoun(context: ParseContext): void {
-  const { tokens } = context;
+function claimAlarmNoun(tokens: Token[]): void {
   const nounIndex = tokens.findIndex(
     ({ word, role }) => role === null && ALARM_NOUNS.has(word),
   );
@@ -87,7 +75,7 @@ function claimAlarmNoun(context: ParseContext): void {
   )
     return;
 
-  const verbPhrase = findMatches(context, CREATE_PHRASES).find(
+  const verbPhrase = findMatches(tokens, CREATE_PHRASES).find(
     ({ end }) =>
       end <= nounIndex &&
       !tokens.slice(end, nounIndex + 1).some(startsNewPhrase),
@@ -99,7 +87,8 @@ function claimAlarmNoun(context: ParseContext): void {
 }
 
 /** Claims the words that ask for an alarm, as opposed to saying what it is for. */
-export function claimCommandPhrases(context: ParseContext): void {
-  applyRules(context, 'command', COMMAND_RULES);
-  claimAlarmNoun(context);
+export function claimCommandPhrases(tokens: Token[]): void {
+  for (const match of findMatches(tokens, COMMAND_PHRASES))
+    setRole(tokens, match, 'command');
+  claimAlarmNoun(tokens);
 }

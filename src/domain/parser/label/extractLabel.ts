@@ -1,15 +1,14 @@
-import { normalizeLabel } from '~/domain/alarm';
+import { MAX_LABEL_LENGTH, normalizeLabel } from '~/domain/alarm';
 
-import { compilePatterns, matchAnyPatternAt } from '../tokens/patterns';
+import { compilePatterns, findMatchAt } from '../tokens/patterns';
 import {
   hasWord,
   isContentWord,
   joinText,
-  type ParseContext,
   type Role,
   type Token,
 } from '../tokens/token';
-import { createWordSet } from '../tokens/vocabulary';
+import { ALARM_NOUNS, createWordSet } from '../tokens/vocabulary';
 import { claimCommandPhrases } from './commandPhrases';
 
 /** The words that introduce a schedule phrase, as "at about" does in "at about 7". */
@@ -22,16 +21,19 @@ const PREPOSITIONS_BY_ROLE: Partial<Record<Role, Set<string>>> = {
   period: createWordSet('for'),
 };
 
+/** Before these, "on" belongs to the label, as in "turn the oven on tomorrow". */
+const WORDS_WITHOUT_ON = createWordSet('today tonight tomorrow on every daily');
+
 /** Words that make no label on their own. */
 const FILLER_WORDS = createWordSet(`
   get getting awake woken awakened make sure hey hi hello yo yeah yep well oh
   alright right gotta wanna gonna going lets let rings sound sounds ringing
-  call dot period comma rather than possible later early once maybe much very ensure
+  give dot period comma rather than possible later early once maybe much very ensure
   create add put setup schedule needs needed thats help mind`);
 
 const LEADING_PHRASES = compilePatterns(
   'can|could|would|will you|i|we',
-  'i|we really|just|will|would|am? need|want|like|have|got|gotta|wanna|must|should you? got? to?',
+  'i|we really|just|will|would|may|might|am? need|want|like|have|got|gotta|wanna|must|should you? got? to?',
   'id|ill|ive|im like|need|have|got|going|gonna you? to?',
   'need|want|have|got|remember|time to',
   'dont let? me? forget',
@@ -57,37 +59,48 @@ function claimPrepositions(tokens: Token[]): void {
     const token = tokens[index];
     const next = tokens[index + 1];
     if (token?.role !== null || !next?.role) continue;
-    // "On" introduces "Monday", but is a particle in "turn the oven on tomorrow".
     const isDayPreposition =
       token.word === 'on' &&
       next.role === 'day' &&
-      !/^(to|on$|every|daily)/.test(next.word);
+      !WORDS_WITHOUT_ON.has(next.word);
     if (isDayPreposition || PREPOSITIONS_BY_ROLE[next.role]?.has(token.word))
       token.role = next.role;
   }
 }
 
 function splitIntoSegments(tokens: Token[]): Token[][] {
-  const segments: Token[][] = [[]];
+  const segments: Token[][] = [];
+  let segment: Token[] | null = null;
   for (const token of tokens) {
-    if (token.role === null || token.role === 'label')
-      segments[segments.length - 1]?.push(token);
-    else segments.push([]);
+    if (token.role !== null && token.role !== 'label') {
+      segment = null;
+    } else if (segment) {
+      segment.push(token);
+    } else {
+      segment = [{ ...token, separator: ' ' }];
+      segments.push(segment);
+    }
   }
   return segments;
 }
 
 function hasTopic(segment: Token[]): boolean {
-  return segment.some(
-    (token) =>
-      token.role === 'label' ||
-      token.tag === 'month' ||
-      (isContentWord(token) && !FILLER_WORDS.has(token.word)),
+  const namesAlarm =
+    segment[0]?.word === 'to' &&
+    segment.some(({ word }) => ALARM_NOUNS.has(word));
+  return (
+    namesAlarm ||
+    segment.some(
+      (token) =>
+        token.role === 'label' ||
+        token.tag === 'month' ||
+        (isContentWord(token) && !FILLER_WORDS.has(token.word)),
+    )
   );
 }
 
 function trimConnectors(tokens: Token[]): Token[] {
-  const leadingPhrase = matchAnyPatternAt(tokens, 0, LEADING_PHRASES);
+  const leadingPhrase = findMatchAt(tokens, 0, LEADING_PHRASES);
   if (leadingPhrase) return trimConnectors(tokens.slice(leadingPhrase.end));
   const last = tokens[tokens.length - 1];
   return last?.role === null &&
@@ -109,15 +122,16 @@ function formatLabel(text: string): string {
 }
 
 /** Builds the label from the words that neither the schedule nor the command claimed. */
-export function extractLabel(context: ParseContext): string {
-  claimCommandPhrases(context);
-  claimPrepositions(context.tokens);
-  const labelTokens = splitIntoSegments(context.tokens)
-    .filter(hasTopic)
-    .flatMap((segment) =>
-      segment.map((token, index) =>
-        index === 0 ? { ...token, separator: ' ' } : token,
-      ),
-    );
-  return formatLabel(joinText(trimConnectors(labelTokens)));
+export function extractLabel(tokens: Token[]): string {
+  claimCommandPhrases(tokens);
+  claimPrepositions(tokens);
+  const labelTokens: Token[] = [];
+  for (const segment of splitIntoSegments(tokens)) {
+    if (hasTopic(segment)) labelTokens.push(...segment);
+  }
+  if (labelTokens.length === 0) return '';
+  // A code point is at most two code units.
+  return formatLabel(
+    joinText(trimConnectors(labelTokens)).slice(0, 2 * MAX_LABEL_LENGTH),
+  );
 }

@@ -1,6 +1,11 @@
 import { strict as chrono } from 'chrono-node/en';
 
-import { applyRules, createRule, type Rule } from '../tokens/patterns';
+import {
+  applyRules,
+  compileRules,
+  createRule,
+  type Rule,
+} from '../tokens/patterns';
 import {
   hasWord,
   isContentWord,
@@ -10,7 +15,12 @@ import {
   type Token,
 } from '../tokens/token';
 import { createWordSet, TIME_SUFFIXES } from '../tokens/vocabulary';
-import { type DayMention, getDateAfter, type SingleDay } from './dayMention';
+import {
+  type DayMention,
+  getDateAfter,
+  MAX_YEARS_AHEAD,
+  type SingleDay,
+} from './dayMention';
 
 type DateRule = Rule<SingleDay & Partial<Span>>;
 
@@ -31,8 +41,10 @@ const HOLIDAYS = {
 function parseDate(text: string, now: Date): Date[] {
   const [result] = chrono.parse(text, now);
   // chrono-node reads "february 2027" out of the invalid "30 february 2027".
-  return result?.text === text && result.start.isCertain('day')
-    ? [getDateAfter(result.date(), 0)]
+  if (result?.text !== text || !result.start.isCertain('day')) return [];
+  const date = getDateAfter(result.date(), 0);
+  return date.getFullYear() <= now.getFullYear() + MAX_YEARS_AHEAD
+    ? [date]
     : [];
 }
 
@@ -155,8 +167,8 @@ function createHolidayRule([source, monthAndDay]: [string, string]): DateRule {
   );
 }
 
-const DATE_RULES: DateRule[] = [
-  createRule('the? <ordinal> day? of? <month>', readMonthAndDay),
+const DATE_RULES = compileRules<SingleDay & Partial<Span>>([
+  createRule('the? <ordinal> day? of|in? <month>', readMonthAndDay),
   createRule('<month> the? <ordinal>|<number>', readMonthAndDay),
   createRule('the? <number> of? <month>', readMonthAndDay),
   createRule('<numericDate>', readNumericDate),
@@ -170,7 +182,7 @@ const DATE_RULES: DateRule[] = [
   createRule('the? <ordinal>', readDayOfMonth),
   createRule('on the <number>', readDayOfMonth),
   ...Object.entries(HOLIDAYS).map(createHolidayRule),
-];
+]);
 
 export function findCalendarDates(context: ParseContext): DayMention[] {
   return applyRules(context, 'day', DATE_RULES);

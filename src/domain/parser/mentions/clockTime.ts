@@ -1,4 +1,4 @@
-import { compilePatterns, matchAnyPatternAt } from '../tokens/patterns';
+import { compilePatterns, findMatchAt } from '../tokens/patterns';
 import {
   hasWord,
   isContentWord,
@@ -8,7 +8,7 @@ import {
 } from '../tokens/token';
 import { TIME_SUFFIXES } from '../tokens/vocabulary';
 
-export type Meridiem = 'am' | 'pm';
+type Meridiem = 'am' | 'pm';
 
 export type ClockTime = Span & {
   /** As written: not yet combined with `meridiem`, and not validated. */
@@ -31,6 +31,8 @@ type Digits = {
   format: ClockTime['format'];
 };
 
+export const OPPOSITE_MERIDIEM = { am: 'pm', pm: 'am' } as const;
+
 const MERIDIEM_BY_WORD = new Map<string | undefined, Meridiem>([
   ['am', 'am'],
   ['pm', 'pm'],
@@ -43,10 +45,7 @@ const SUFFIXES = compilePatterns(
   'oclock? in the am|pm',
   'oclock|ish|hour',
 );
-const TWELVE_SUFFIXES = [
-  ...compilePatterns('oclock|am|pm? noon|midnight'),
-  ...SUFFIXES,
-];
+const NAMED_TIME_SUFFIXES = compilePatterns('oclock|am|pm? noon|midnight');
 
 function isMinuteNumber(tokens: Token[], index: number): boolean {
   const token = tokens[index];
@@ -114,6 +113,22 @@ function readDigits(tokens: Token[], index: number): Digits | null {
   };
 }
 
+/** Reads "noon", "midnight" and "noon thirty". */
+function readNamedTime(tokens: Token[], start: number): ClockTime {
+  const hasMinutes =
+    isMinuteNumber(tokens, start + 1) && !isContentWord(tokens[start + 2]);
+  return {
+    start,
+    end: start + (hasMinutes ? 2 : 1),
+    hour: 12,
+    minute: hasMinutes ? (tokens[start + 1]?.value ?? 0) : 0,
+    meridiem: MERIDIEM_BY_WORD.get(tokens[start]?.word) ?? null,
+    hasLeadingZero: false,
+    hasMinutes,
+    format: 'explicit',
+  };
+}
+
 /** Reads "7", "7:30 pm", "730", "7 30", "19h30" or "noon" from index `start`. */
 export function readClockTime(
   tokens: Token[],
@@ -121,19 +136,18 @@ export function readClockTime(
 ): ClockTime | null {
   const token = tokens[start];
   if (token?.role !== null) return null;
-  const isNamedTime = token.word === 'noon' || token.word === 'midnight';
-  const digits: Digits | null = isNamedTime
-    ? { hourText: '12', minuteText: '00', tokenCount: 0, format: 'explicit' }
-    : readDigits(tokens, start);
+  if (token.word === 'noon' || token.word === 'midnight')
+    return readNamedTime(tokens, start);
+  const digits = readDigits(tokens, start);
   if (!digits) return null;
 
   const hour = Number(digits.hourText);
   const digitsEnd = start + digits.tokenCount;
-  const suffix = matchAnyPatternAt(
-    tokens,
-    digitsEnd,
-    hour === 12 ? TWELVE_SUFFIXES : SUFFIXES,
-  );
+  const namedTimeSuffix =
+    hour === 12
+      ? findMatchAt(tokens, digitsEnd, NAMED_TIME_SUFFIXES)
+      : undefined;
+  const suffix = namedTimeSuffix ?? findMatchAt(tokens, digitsEnd, SUFFIXES);
   const meridiemToken = suffix?.tokens
     .filter(({ word }) => MERIDIEM_BY_WORD.has(word))
     .pop();

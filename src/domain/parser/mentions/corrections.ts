@@ -40,7 +40,10 @@ function startsScheduleTerm(tokens: Token[], start: number): boolean {
 /** Claims "no wait" and "I mean" where a new time or day follows. */
 export function claimCorrectionMarkers(context: ParseContext): void {
   // Right to left, so that each marker in "no wait, sorry, 8" sees the next one.
-  for (const match of findMatches(context, CORRECTION_MARKERS).reverse()) {
+  for (const match of findMatches(
+    context.tokens,
+    CORRECTION_MARKERS,
+  ).reverse()) {
     if (startsScheduleTerm(context.tokens, match.end))
       setRole(context.tokens, match, 'correction');
   }

@@ -1,5 +1,7 @@
 import type { Span } from '../tokens/token';
 
+export const MAX_YEARS_AHEAD = 100;
+
 /** One day, as the user named it. */
 export type SingleDay = {
   type: 'date' | 'today' | 'tomorrow' | 'weekday';

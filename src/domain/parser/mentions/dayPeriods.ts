@@ -71,12 +71,23 @@ function readPeriod(
   return mention;
 }
 
+/** True for "early tomorrow", but not for "early tomorrow evening". */
+function isEarlyInDay(tokens: Token[], index: number): boolean {
+  return (
+    tokens[index]?.word === 'early' &&
+    tokens[index].role === null &&
+    !tokens.some(({ word }) => PERIOD_BY_WORD.has(word)) &&
+    tokens[index + 1]?.role === 'day' &&
+    !isContentWord(tokens[index - 1])
+  );
+}
+
 export function findDayPeriods({ tokens }: ParseContext): PeriodMention[] {
   const mentions: PeriodMention[] = [];
   tokens.forEach(({ word, role }, index) => {
     const followsDay = role === null && tokens[index - 1]?.role === 'day';
     const period =
-      PERIOD_BY_WORD.get(word) ??
+      PERIOD_BY_WORD.get(isEarlyInDay(tokens, index) ? 'morning' : word) ??
       (followsDay ? PERIOD_BY_DAY_SUFFIX.get(word) : undefined);
     if (period) mentions.push(readPeriod(tokens, index, period));
   });

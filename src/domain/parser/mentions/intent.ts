@@ -1,9 +1,5 @@
-import {
-  compilePatterns,
-  findMatches,
-  matchAnyPatternAt,
-} from '../tokens/patterns';
-import { hasWord, type ParseContext } from '../tokens/token';
+import { compilePatterns, findMatches, findMatchAt } from '../tokens/patterns';
+import { hasWord, type Token } from '../tokens/token';
 import { createWordSet } from '../tokens/vocabulary';
 
 export type Intent = {
@@ -17,6 +13,8 @@ const WAKE_PHRASES = compilePatterns(
   'get|gets|getting|be|im me|us? up',
   'out of bed',
 );
+
+const WAKE_OPENINGS = compilePatterns('up at|by');
 
 const NAP_PHRASES = compilePatterns(
   'nap|naps|napping|naptime|powernap|catnap|siesta',
@@ -40,20 +38,18 @@ const NOUN_MODIFIERS = createWordSet(
   'the rake tea annual sick parental maternity paternity',
 );
 
-export function findIntent(context: ParseContext): Intent {
-  const { tokens } = context;
+export function findIntent(allTokens: Token[]): Intent {
   // A quoted label, such as 'nap time', sets the kind too.
-  const unclaimedContext = {
-    ...context,
-    tokens: tokens.map((token) =>
-      token.role ? { ...token, role: null } : token,
-    ),
-  };
-  const [wake] = findMatches(unclaimedContext, WAKE_PHRASES);
-  const [nap] = findMatches(unclaimedContext, NAP_PHRASES);
-  const leave = findMatches(unclaimedContext, LEAVE_PHRASES).find(
+  const tokens = allTokens.map((token) =>
+    token.role ? { ...token, role: null } : token,
+  );
+  const wake =
+    findMatchAt(tokens, 0, WAKE_OPENINGS) ??
+    findMatches(tokens, WAKE_PHRASES)[0];
+  const [nap] = findMatches(tokens, NAP_PHRASES);
+  const leave = findMatches(tokens, LEAVE_PHRASES).find(
     ({ start }) =>
-      !matchAnyPatternAt(tokens, start, LEAVE_EXCEPTIONS) &&
+      !findMatchAt(tokens, start, LEAVE_EXCEPTIONS) &&
       !hasWord(tokens[start - 1], NOUN_MODIFIERS),
   );
 

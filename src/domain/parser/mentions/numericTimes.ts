@@ -18,7 +18,7 @@ export const HEDGES = createWordSet(
 );
 
 const IDENTIFIER_NOUNS = createWordSet(`
-  room gate flight bus train route platform terminal chapter page number
+  next room gate flight bus train route platform terminal chapter page number
   channel level floor line unit apartment apt suite building episode season
   step lesson grade year table ext extension dial version part zone pier`);
 
@@ -27,6 +27,8 @@ const DECIMAL_PREFIXES = createWordSet('version v section pay costs room');
 const COUNTED_NOUNS = createWordSet(`
   degrees percent dollars bucks euros pounds people guests pills tablets mg ml
   kg km k miles mph laps reps steps words pages calories f c`);
+
+const OVEN_WORDS = createWordSet('bake roast oven preheat');
 
 const STREET_NOUNS = createWordSet(
   'street st avenue ave road rd lane boulevard blvd',
@@ -66,6 +68,34 @@ function isAlarmCount(tokens: Token[], time: ClockTime): boolean {
   );
 }
 
+/** True for the 4 in "alarm 4 7am". */
+function isTextingFor(tokens: Token[], time: ClockTime): boolean {
+  return (
+    time.format === 'hour' &&
+    time.hour === 4 &&
+    tokens[time.end]?.separator === ' ' &&
+    readClockTime(tokens, time.end) !== null
+  );
+}
+
+/** True for the 4 in "4-5pm" and "4 to 5pm". */
+function startsTimeRange(tokens: Token[], { end, hour }: ClockTime): boolean {
+  const isHyphenated = tokens[end]?.separator === '-';
+  if (hour > 12 || (!isHyphenated && tokens[end]?.word !== 'to')) return false;
+  return (
+    readClockTime(tokens, isHyphenated ? end : end + 1)?.format === 'explicit'
+  );
+}
+
+/** True for "bake at 350". */
+function isOvenTemperature(tokens: Token[], time: ClockTime): boolean {
+  return (
+    time.format === 'compact' &&
+    time.hour <= 4 &&
+    hasWord(tokens[time.start - 2], OVEN_WORDS)
+  );
+}
+
 function isUnclaimedNumber(token: Token | undefined): boolean {
   return token?.tag === 'number' && token.role === null;
 }
@@ -77,13 +107,15 @@ function isTimeInContext(tokens: Token[], time: ClockTime): boolean {
   const previous = tokens[previousIndex];
   const next = tokens[time.end];
 
-  if (isQuantity(tokens, time)) return false;
+  if (isQuantity(tokens, time) || isOvenTemperature(tokens, time)) return false;
   if (
     hasWord(previous, TIME_PREPOSITIONS) ||
     tokens[time.start - 1]?.word === 'around'
   )
     return true;
-  if (isAlarmCount(tokens, time)) return false;
+  if (isAlarmCount(tokens, time) || isTextingFor(tokens, time)) return false;
+  if (startsTimeRange(tokens, time) && !hasWord(previous, IDENTIFIER_NOUNS))
+    return true;
   if (time.format === 'pair')
     return time.hour <= 24 && !hasWord(previous, DECIMAL_PREFIXES);
   if (hasWord(previous, IDENTIFIER_NOUNS)) return false;

@@ -1,4 +1,9 @@
-import { applyRules, createRule, type Rule } from '../tokens/patterns';
+import {
+  applyRules,
+  compileRules,
+  createRule,
+  type Rule,
+} from '../tokens/patterns';
 import type { ParseContext } from '../tokens/token';
 import { type DayMention, getDateAfter, type SingleDay } from './dayMention';
 
@@ -13,7 +18,7 @@ function createDayRule(
   }));
 }
 
-const RELATIVE_DAY_RULES = [
+const RELATIVE_DAY_RULES = compileRules([
   createDayRule('the? day after tomorrow|next', 'date', [2]),
   createDayRule('overmorrow', 'date', [2]),
   createDayRule('tomorrow', 'tomorrow', [1]),
@@ -22,7 +27,7 @@ const RELATIVE_DAY_RULES = [
   createDayRule('later? today|todays|tonight', 'today', [0, 1]),
   createDayRule('later? this morning|afternoon|evening|night', 'today', [0, 1]),
   createDayRule('yesterday', 'date', [-1]),
-];
+]);
 
 export function findRelativeDays(context: ParseContext): DayMention[] {
   return applyRules(context, 'day', RELATIVE_DAY_RULES);

@@ -1,4 +1,4 @@
-import { applyRules, createRule, type Rule } from '../tokens/patterns';
+import { applyRules, compileRules, createRule } from '../tokens/patterns';
 import { isContentWord, type ParseContext, type Span } from '../tokens/token';
 
 type Phrase = {
@@ -7,8 +7,10 @@ type Phrase = {
     | 'daily'
     | 'weekly'
     | 'recurring'
+    | 'once'
     | 'dailyWithEnd'
     | 'end'
+    | 'month'
     | 'thisWeek'
     | 'nextWeek';
 };
@@ -43,23 +45,29 @@ const PATTERNS_BY_TYPE: [Phrase['type'], string[]][] = [
     'weekly',
     ['on a weekly basis', 'of? every week', 'once a|per week', 'weekly'],
   ],
+  [
+    'once',
+    [
+      'that|which? does|do|should? not|doesnt|dont|non|no repeat|repeating|recurring',
+    ],
+  ],
   ['recurring', ['repeat|repeating|recurring']],
   [
     'end',
     [
-      'until|through the? end of the|this|next? week|month|year|<month>',
+      'until|through the? end of the|this|next? week|month|year|term|semester|summer|winter|<month>',
       'until|through|during|throughout next? week|month|year|<month>',
       'for|in|during the month of <month>',
       'for the rest of <month>',
-      'in <month>',
       'this month|year|semester|term',
     ],
   ],
+  ['month', ['in <month>', 'next month']],
   ['thisWeek', ['of? this week']],
   ['nextWeek', ['of? the? next|following week']],
 ];
 
-const PHRASE_RULES: Rule<Phrase>[] = [
+const PHRASE_RULES = compileRules<Phrase>([
   ...PATTERNS_BY_TYPE.flatMap(([type, sources]) =>
     sources.map((source) => createRule(source, () => ({ type }))),
   ),
@@ -72,7 +80,7 @@ const PHRASE_RULES: Rule<Phrase>[] = [
     type: 'daily',
     end: start + 1,
   })),
-];
+]);
 
 /** Finds the phrases that say how often, and in which weeks, an alarm rings. */
 export function findRepeatPhrases(context: ParseContext): RepeatPhrase[] {

@@ -1,16 +1,16 @@
 import {
   applyRules,
+  compileRules,
   createRule,
   type Match,
   type Rule,
 } from '../tokens/patterns';
 import { hasWord, type ParseContext } from '../tokens/token';
 import { createWordSet, MINUTES_PER_HOUR } from '../tokens/vocabulary';
-import { type ClockTime, type Meridiem, readClockTime } from './clockTime';
+import { type ClockTime, OPPOSITE_MERIDIEM, readClockTime } from './clockTime';
 
 const RANGE_PREPOSITIONS = createWordSet('from between');
 const COMMON_MINUTES_TO_HOUR = [5, 10, 15, 20, 25];
-const OPPOSITE_MERIDIEM: Record<Meridiem, Meridiem> = { am: 'pm', pm: 'am' };
 
 function addMinutesToHour(time: ClockTime, minutes: number): ClockTime {
   if (minutes > 0) return { ...time, minute: minutes };
@@ -57,7 +57,27 @@ function getMinutesToHour({
     : null;
 }
 
-const SPOKEN_TIME_RULES = [
+/** Reads "this time tomorrow". */
+function readCurrentTime(
+  { start, end }: Match,
+  { tokens, now }: ParseContext,
+): ClockTime | null {
+  if (tokens[end]?.role !== 'day') return null;
+  const hour = now.getHours();
+  return {
+    start,
+    end,
+    hour,
+    minute: now.getMinutes(),
+    meridiem: hour < 12 ? 'am' : 'pm',
+    hasLeadingZero: false,
+    hasMinutes: true,
+    format: 'explicit',
+  };
+}
+
+const SPOKEN_TIME_RULES = compileRules([
+  createRule('this time', readCurrentTime),
   createShiftRule('half past|after?', () => 30),
   createShiftRule('a? quarter|1/4 past|after', () => 15),
   createShiftRule('a? quarter|1/4 to|until|of|before|2', () => -15),
@@ -70,7 +90,7 @@ const SPOKEN_TIME_RULES = [
     ({ values: [minutes = 0] }) => -minutes,
   ),
   createShiftRule('<number> to|until|of|before', getMinutesToHour),
-];
+]);
 
 /** Finds "half past six", "quarter to eight" and "20 minutes past 6". */
 export function findSpokenTimes(context: ParseContext): ClockTime[] {

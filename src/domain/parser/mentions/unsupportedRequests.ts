@@ -2,13 +2,9 @@ import {
   compilePatterns,
   findMatches,
   type Match,
-  matchAnyPatternAt,
+  findMatchAt,
 } from '../tokens/patterns';
-import {
-  hasWord,
-  type ParseContext,
-  precedesContentWord,
-} from '../tokens/token';
+import { hasWord, precedesContentWord, type Token } from '../tokens/token';
 import { ALARM_NOUNS, createWordSet, splitWords } from '../tokens/vocabulary';
 import type { RejectionReason } from '../types';
 
@@ -82,32 +78,33 @@ const OBJECT_TERMINATORS = createWordSet(
   'at in set remind smoke fire burglar car house',
 );
 
-function hasUnsupportedRepeat(context: ParseContext): boolean {
+function hasUnsupportedRepeat(tokens: Token[]): boolean {
   // "Send the monthly report at 3" is a one-off, but "monthly rent on the 1st" is not.
   const isAdverb = (match: Match): boolean =>
-    !precedesContentWord(context.tokens, match) || context.terms.has('ordinal');
+    !precedesContentWord(tokens, match) ||
+    tokens.some(({ tag }) => tag === 'ordinal');
   return (
-    findMatches(context, UNSUPPORTED_REPEATS).length > 0 ||
-    findMatches(context, INTERVAL_ADVERBS).some(isAdverb)
+    findMatches(tokens, UNSUPPORTED_REPEATS).length > 0 ||
+    findMatches(tokens, INTERVAL_ADVERBS).some(isAdverb)
   );
 }
 
-function hasTimeZone(context: ParseContext): boolean {
+function hasTimeZone(tokens: Token[]): boolean {
   return (
-    findMatches(context, TIME_ZONES).length > 0 ||
-    findMatches(context, AMBIGUOUS_TIME_ZONES).some(
-      (match) => !precedesContentWord(context.tokens, match),
+    findMatches(tokens, TIME_ZONES).length > 0 ||
+    findMatches(tokens, AMBIGUOUS_TIME_ZONES).some(
+      (match) => !precedesContentWord(tokens, match),
     )
   );
 }
 
 /** True for "cancel my 7am alarm", and false for "cancel the gym membership at 3". */
-function refersToExistingAlarm({ tokens }: ParseContext): boolean {
+function refersToExistingAlarm(tokens: Token[]): boolean {
   const start = tokens.findIndex((token) => !PREAMBLE_WORDS.has(token.word));
-  if (matchAnyPatternAt(tokens, start, EXISTING_ALARM_REQUESTS)) return true;
-  const verb = matchAnyPatternAt(tokens, start, EDIT_VERBS);
+  if (findMatchAt(tokens, start, EXISTING_ALARM_REQUESTS)) return true;
+  const verb = findMatchAt(tokens, start, EDIT_VERBS);
   if (!verb) return false;
-  const timeObject = matchAnyPatternAt(tokens, verb.end, TIME_OBJECT);
+  const timeObject = findMatchAt(tokens, verb.end, TIME_OBJECT);
   if (timeObject && !precedesContentWord(tokens, timeObject)) return true;
   const objectEnd = tokens
     .slice(verb.end)
@@ -119,10 +116,8 @@ function refersToExistingAlarm({ tokens }: ParseContext): boolean {
 }
 
 /** Recognizes requests that one new alarm cannot represent. */
-export function findUnsupportedReason(
-  context: ParseContext,
-): RejectionReason | null {
-  if (refersToExistingAlarm(context)) return 'existing_alarm';
-  if (hasUnsupportedRepeat(context)) return 'unsupported_repeat';
-  return hasTimeZone(context) ? 'other_time_zone' : null;
+export function findUnsupportedReason(tokens: Token[]): RejectionReason | null {
+  if (refersToExistingAlarm(tokens)) return 'existing_alarm';
+  if (hasUnsupportedRepeat(tokens)) return 'unsupported_repeat';
+  return hasTimeZone(tokens) ? 'other_time_zone' : null;
 }

@@ -1,10 +1,16 @@
 import { WEEKDAYS, WEEKEND_DAYS } from '~/domain/schedule';
 
-import { applyRules, createRule, type Match } from '../tokens/patterns';
+import {
+  applyRules,
+  compileRules,
+  createRule,
+  type Match,
+} from '../tokens/patterns';
 import {
   hasWord,
   type ParseContext,
   precedesContentWord,
+  precedesProperNoun,
   setRole,
   type Span,
   type Token,
@@ -43,13 +49,26 @@ export function isPossessive(tokens: Token[], span: Span): boolean {
   );
 }
 
+/** True for "Friday Night Lights". */
+function startsTitle(tokens: Token[], { end }: Span): boolean {
+  return (
+    tokens[end]?.text === 'Night' &&
+    precedesProperNoun(tokens, { start: end, end: end + 1 })
+  );
+}
+
 function readWeekday(
   match: Match,
   { tokens }: ParseContext,
 ): WeekdayItem | null {
   const [token] = match.tokens;
   const previous = tokens[match.start - 1];
-  if (!token || hasWord(previous, EVENT_NAME_PREFIXES)) return null;
+  if (
+    !token ||
+    hasWord(previous, EVENT_NAME_PREFIXES) ||
+    startsTitle(tokens, match)
+  )
+    return null;
   const isHomonym =
     /^(sun|sat|wed)$/i.test(token.text) &&
     (hasWord(previous, HOMONYM_PREFIXES) ||
@@ -61,7 +80,7 @@ function readWeekday(
   };
 }
 
-const ITEM_RULES = [
+const ITEM_RULES = compileRules<WeekdayItem>([
   createRule(
     'from? <weekday> to|through|until <weekday>',
     ({ values: [first = 0, last = 0] }) => getDayRange(first, last),
@@ -96,12 +115,12 @@ const ITEM_RULES = [
     days: WEEKEND_DAYS,
     isPlural: true,
   })),
-];
+]);
 
 export function findWeekdayLists(context: ParseContext): WeekdayList[] {
   const { tokens } = context;
   const lists: WeekdayList[] = [];
-  for (const item of applyRules<WeekdayItem>(context, 'day', ITEM_RULES)) {
+  for (const item of applyRules(context, 'day', ITEM_RULES)) {
     const list = lists[lists.length - 1];
     if (
       list &&

@@ -1,4 +1,7 @@
-import type { AlarmSchedule } from '~/domain/alarm';
+import { formatISO } from 'date-fns/formatISO';
+
+import type { AlarmSchedule, TimeOfDay } from '~/domain/alarm';
+import { MINUTE_MS } from '~/domain/zonedTime';
 
 import type { ClockTime } from '../mentions/clockTime';
 import { getDateAfter, type SingleDay } from '../mentions/dayMention';
@@ -22,26 +25,13 @@ export type Readings = {
   alternatives: AlternativeReading[];
 };
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 const NOON = 12;
 /** Until this hour, "tomorrow" can mean the coming morning. */
 const LATE_NIGHT_END_HOUR = 4;
 const NIGHT_END_HOUR = 6;
 
-function toOneOffSchedule(ringTime: Date): AlarmSchedule {
-  const date = [
-    ringTime.getFullYear(),
-    ringTime.getMonth() + 1,
-    ringTime.getDate(),
-  ]
-    .map((part) => String(part).padStart(2, '0'))
-    .join('-');
-  return {
-    hour: ringTime.getHours(),
-    minute: ringTime.getMinutes(),
-    date,
-    repeatDays: [],
-  };
+function formatIsoDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
 }
 
 function getRingTime(date: Date, minuteOfDay: number): Date {
@@ -72,18 +62,22 @@ function getMinuteOfDay(
   );
 }
 
+function toTimeOfDay(minuteOfDay: number): TimeOfDay {
+  const minutes =
+    minuteOfDay - Math.floor(minuteOfDay / MINUTES_PER_DAY) * MINUTES_PER_DAY;
+  return {
+    hour: Math.floor(minutes / MINUTES_PER_HOUR),
+    minute: minutes % MINUTES_PER_HOUR,
+  };
+}
+
 function buildRepeatingSchedule(
   days: number[],
   minuteOfDay: number,
 ): AlarmSchedule {
   const dayShift = Math.floor(minuteOfDay / MINUTES_PER_DAY);
-  const minutes = minuteOfDay - dayShift * MINUTES_PER_DAY;
-  return {
-    hour: Math.floor(minutes / MINUTES_PER_HOUR),
-    minute: minutes % MINUTES_PER_HOUR,
-    date: null,
-    repeatDays: days.map((day) => (((day + dayShift) % 7) + 7) % 7).sort(),
-  };
+  const repeatDays = days.map((day) => (((day + dayShift) % 7) + 7) % 7).sort();
+  return { ...toTimeOfDay(minuteOfDay), date: null, repeatDays };
 }
 
 /** Returns the future ring time at `hour`, followed by its other reading if the day is ambiguous. */
@@ -118,17 +112,14 @@ function buildSchedules(
   now: Date,
 ): AlarmSchedule[] {
   const { repeat } = request;
-  if (repeat?.days)
-    return [buildRepeatingSchedule(repeat.days, getMinuteOfDay(request, hour))];
-  return getRingTimes(request, hour, now).map((ringTime) =>
-    repeat
-      ? {
-          ...toOneOffSchedule(ringTime),
-          date: null,
-          repeatDays: [ringTime.getDay()],
-        }
-      : toOneOffSchedule(ringTime),
-  );
+  const minuteOfDay = getMinuteOfDay(request, hour);
+  if (repeat?.days) return [buildRepeatingSchedule(repeat.days, minuteOfDay)];
+  // Not the fields of `ringTime`, which moves a time that daylight saving skips.
+  return getRingTimes(request, hour, now).map((ringTime) => ({
+    ...toTimeOfDay(minuteOfDay),
+    date: repeat ? null : formatIsoDate(ringTime),
+    repeatDays: repeat ? [ringTime.getDay()] : [],
+  }));
 }
 
 /** Returns null if the requested time is in the past. */
@@ -170,17 +161,16 @@ export function buildDelayReadings(
   delayMinutes: number,
   now: Date,
 ): Readings | null {
-  const instant =
-    now.getTime() + Math.round(delayMinutes * MILLISECONDS_PER_MINUTE);
-  const ringTime = new Date(
-    Math.ceil(instant / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE,
-  );
+  const instant = now.getTime() + Math.round(delayMinutes * MINUTE_MS);
+  const ringTime = new Date(Math.ceil(instant / MINUTE_MS) * MINUTE_MS);
+  const minuteOfDay =
+    ringTime.getHours() * MINUTES_PER_HOUR + ringTime.getMinutes();
   // A repeated daylight saving time rings at its first instant, which may have passed.
-  const firstInstant = getRingTime(
-    ringTime,
-    ringTime.getHours() * MINUTES_PER_HOUR + ringTime.getMinutes(),
-  );
-  return firstInstant > now
-    ? { schedule: toOneOffSchedule(ringTime), alternatives: [] }
-    : null;
+  if (getRingTime(ringTime, minuteOfDay) <= now) return null;
+  const schedule = {
+    ...toTimeOfDay(minuteOfDay),
+    date: formatIsoDate(ringTime),
+    repeatDays: [],
+  };
+  return { schedule, alternatives: [] };
 }

@@ -88,7 +88,10 @@ export function removeLabelDays(
       isScheduleDay(list, !list.isPlural || tokens[list.start]?.word === 'the'),
     ),
     repeatPhrases: mentions.repeatPhrases.filter((phrase) =>
-      isScheduleDay(phrase, phrase.type === 'nextWeek'),
+      isScheduleDay(
+        phrase,
+        phrase.type === 'nextWeek' || phrase.type === 'month',
+      ),
     ),
   };
 }

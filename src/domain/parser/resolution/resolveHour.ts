@@ -17,28 +17,31 @@ export type HourReading = {
 
 const LAST_NIGHT_HOUR = 4;
 
-export function resolveHour(
+function getStatedHour(
   { hour, meridiem, hasLeadingZero }: ClockTime,
-  hints: HourHints,
-): HourReading {
-  const am = hour % 12;
-  const pm = am + 12;
-  const state = (statedHour: number): HourReading => ({
-    hours: [statedHour],
-    isAssumed: false,
-  });
-  const assume = (...hours: number[]): HourReading => ({
-    hours,
-    isAssumed: true,
-  });
+  period: DayPeriod | null,
+): number | null {
+  const amHour = hour % 12;
+  if (hour === 0 || hour > 12) return hour % 24;
+  if (meridiem) return meridiem === 'am' ? amHour : amHour + 12;
+  if (period === 'morning' || (period === 'night' && amHour <= LAST_NIGHT_HOUR))
+    return amHour;
+  if (period) return amHour + 12;
+  return hasLeadingZero ? hour : null;
+}
 
-  if (hour === 0 || hour > 12) return state(hour % 24);
-  if (meridiem) return state(meridiem === 'am' ? am : pm);
-  if (hints.period === 'night') return state(am <= LAST_NIGHT_HOUR ? am : pm);
-  if (hints.period) return state(hints.period === 'morning' ? am : pm);
-  if (hasLeadingZero) return state(hour);
-  if (hints.suggestsMorning && am >= (hints.hasFutureDay ? 1 : 4))
-    return assume(am);
-  if (hints.hasFutureDay) return assume(am >= 5 ? am : pm);
-  return assume(am, pm);
+function getAssumedHours(
+  amHour: number,
+  { suggestsMorning, hasFutureDay }: HourHints,
+): number[] {
+  if (suggestsMorning && amHour >= (hasFutureDay ? 1 : 4)) return [amHour];
+  if (hasFutureDay) return [amHour >= 5 ? amHour : amHour + 12];
+  return [amHour, amHour + 12];
+}
+
+export function resolveHour(time: ClockTime, hints: HourHints): HourReading {
+  const statedHour = getStatedHour(time, hints.period);
+  return statedHour === null
+    ? { hours: getAssumedHours(time.hour % 12, hints), isAssumed: true }
+    : { hours: [statedHour], isAssumed: false };
 }

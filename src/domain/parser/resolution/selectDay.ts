@@ -6,8 +6,9 @@ import {
 } from '../mentions/dayMention';
 import type { Mentions } from '../mentions/findMentions';
 import type { WeekdayList } from '../mentions/weekdayLists';
-import { compilePatterns, matchAnyPatternAt } from '../tokens/patterns';
+import { compilePatterns, findMatchAt } from '../tokens/patterns';
 import {
+  areListed,
   getTokensBetween,
   hasWord,
   isContentWord,
@@ -17,7 +18,7 @@ import {
   type Span,
   type Token,
 } from '../tokens/token';
-import { createWordSet } from '../tokens/vocabulary';
+import { createWordSet, RANGE_WORDS } from '../tokens/vocabulary';
 import { countContentWordsBetween } from './labelDays';
 
 const WEEKDAY_MODIFIERS = createWordSet(
@@ -50,7 +51,7 @@ function readWeekday(
   )
     start -= 1;
   const modifiers = tokens.slice(start, list.start).map(({ word }) => word);
-  const suffix = matchAnyPatternAt(tokens, list.end, FOLLOWING_WEEK_SUFFIXES);
+  const suffix = findMatchAt(tokens, list.end, FOLLOWING_WEEK_SUFFIXES);
   const createMention = (...dayOffsets: number[]): DayMention => ({
     type: 'weekday',
     start,
@@ -77,22 +78,31 @@ function readWeekday(
   };
 }
 
-function areSameDay(first: SingleDay, second: SingleDay): boolean {
+/** True for "today and tomorrow" and "Jan 20 to Jan 22". */
+function isSecondDay(
+  tokens: Token[],
+  day: DayMention,
+  other: DayMention,
+): boolean {
+  if (day.candidateDates[0]?.getTime() === other.candidateDates[0]?.getTime())
+    return false;
+  const between = getTokensBetween(tokens, day, other);
   return (
-    first.candidateDates[0]?.getTime() === second.candidateDates[0]?.getTime()
+    areListed(tokens, day, other) ||
+    (between.length === 1 && hasWord(between[0], RANGE_WORDS))
   );
 }
 
-function areListed(
+/** True for the "Tuesday" in "Taco Tuesday tomorrow", unless tomorrow is a Tuesday. */
+function endsLabelPhrase(
   tokens: Token[],
-  first: DayMention,
-  second: DayMention,
+  day: DayMention,
+  other: DayMention,
 ): boolean {
-  const between = getTokensBetween(tokens, first, second);
+  const previous = tokens[other.start - 1];
   return (
-    between.some(({ word }) => /^(and|or|through|to)$/.test(word)) &&
-    !between.some(isContentWord) &&
-    !areSameDay(first, second)
+    (isContentWord(previous) || previous?.word === 'with') &&
+    other.candidateDates[0]?.getDay() !== day.candidateDates[0]?.getDay()
   );
 }
 
@@ -124,11 +134,13 @@ export function selectDay(
     return isInNextWeek
       ? { type: 'date', candidateDates: [getDateAfter(now, 7)] }
       : null;
-  if (otherDays.some((other) => areListed(tokens, day, other)))
+  if (otherDays.some((other) => isSecondDay(tokens, day, other)))
     return 'multiple_alarms';
 
   const labelDays = otherDays.filter(
-    (other) => getDistance(other) > getDistance(day),
+    (other) =>
+      getDistance(other) > getDistance(day) ||
+      endsLabelPhrase(tokens, day, other),
   );
   for (const mention of [day, ...otherDays]) {
     const isInLabel =

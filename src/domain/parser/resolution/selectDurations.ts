@@ -2,13 +2,7 @@ import type { ClockTime } from '../mentions/clockTime';
 import { removeRetracted } from '../mentions/corrections';
 import { type Duration, isWholeDays } from '../mentions/durations';
 import type { Mentions } from '../mentions/findMentions';
-import {
-  getTokensBetween,
-  isContentWord,
-  setRole,
-  type Span,
-  type Token,
-} from '../tokens/token';
+import { areListed, setRole, type Span, type Token } from '../tokens/token';
 import { MINUTES_PER_DAY } from '../tokens/vocabulary';
 
 export type DurationSelection = {
@@ -26,14 +20,6 @@ function getSignedMinutes(duration: Duration | undefined): number {
   if (!duration) return 0;
   return (
     Math.ceil(duration.minutes) * (duration.relation === 'before' ? -1 : 1)
-  );
-}
-
-function areListed(tokens: Token[], first: Span, second: Span): boolean {
-  const between = getTokensBetween(tokens, first, second);
-  return (
-    between.some(({ word }) => word === 'and' || word === 'or') &&
-    !between.some(isContentWord)
   );
 }
 

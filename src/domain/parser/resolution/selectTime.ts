@@ -1,76 +1,24 @@
 import type { ClockTime } from '../mentions/clockTime';
 import { isCorrectedBy, removeRetracted } from '../mentions/corrections';
 import type { Mentions } from '../mentions/findMentions';
-import { TIME_PREPOSITIONS } from '../mentions/numericTimes';
 import {
+  areListed,
   getTokensBetween,
-  hasWord,
   isContentWord,
-  precedesContentWord,
   setRole,
+  startsClause,
   type Token,
 } from '../tokens/token';
-import { ALARM_NOUNS, createWordSet, DETERMINERS } from '../tokens/vocabulary';
+import { createWordSet } from '../tokens/vocabulary';
+import { mergeRanges } from './timeRanges';
+import {
+  COMMAND_WORDS,
+  getTimeRank,
+  isCertainTime,
+  isEventTime,
+} from './timeRank';
 
-const COMMAND_WORDS = new Set([
-  ...ALARM_NOUNS,
-  ...createWordSet('wake remind up ring set ping buzz leave go out'),
-]);
 const LIST_WORDS = createWordSet('and or then also again another');
-const RANGE_WORDS = createWordSet('to until through');
-
-/** True for "my 3pm meeting", which names an event and not the ring time. */
-export function isEventTime(tokens: Token[], time: ClockTime): boolean {
-  const previous = tokens[time.start - 1];
-  if (hasWord(previous, DETERMINERS))
-    return !hasWord(tokens[time.end], COMMAND_WORDS);
-  const isNamedTime = /^(noon|midnight)$/.test(tokens[time.start]?.word ?? '');
-  const followsRingTime =
-    previous?.word === 'for' && tokens[time.start - 2]?.role === 'time';
-  return (
-    (followsRingTime || (isNamedTime && previous?.word !== 'at')) &&
-    precedesContentWord(tokens, time)
-  );
-}
-
-/** True for "at Five Guys". */
-function startsProperName(tokens: Token[], time: ClockTime): boolean {
-  return (
-    time.format === 'hour' &&
-    precedesContentWord(tokens, time) &&
-    /^[A-Z][a-z]/.test(tokens[time.end]?.text ?? '')
-  );
-}
-
-function followsCommand(tokens: Token[], time: ClockTime): boolean {
-  const nearestWord = tokens
-    .slice(0, time.start)
-    .reverse()
-    .find(
-      (token) =>
-        token.role === 'time' ||
-        isContentWord(token) ||
-        COMMAND_WORDS.has(token.word),
-    );
-  return hasWord(nearestWord, COMMAND_WORDS);
-}
-
-function isCertainTime(tokens: Token[], time: ClockTime): boolean {
-  return (
-    time.format === 'explicit' ||
-    hasWord(tokens[time.start - 1], TIME_PREPOSITIONS)
-  );
-}
-
-/** Ranks how likely `time` is the ring time, as 6 is in "my flight is at 9, wake me at 6". */
-function getTimeRank(tokens: Token[], time: ClockTime): number {
-  if (startsProperName(tokens, time)) return 0;
-  if (isEventTime(tokens, time)) return 1;
-  // In "alarm 4 7am", the 4 stands for "for".
-  if (followsCommand(tokens, time) && tokens[time.end]?.role !== 'time')
-    return 3;
-  return isCertainTime(tokens, time) ? 2 : 0;
-}
 
 function isSameTime(first: ClockTime, second: ClockTime): boolean {
   const hasSameMeridiem =
@@ -80,49 +28,6 @@ function isSameTime(first: ClockTime, second: ClockTime): boolean {
     first.minute === second.minute &&
     hasSameMeridiem
   );
-}
-
-function isRange(
-  tokens: Token[],
-  first: ClockTime,
-  second: ClockTime,
-): boolean {
-  if (first.end === second.start)
-    return tokens[second.start]?.separator.trim() === '-';
-  return (
-    first.end + 1 === second.start && hasWord(tokens[first.end], RANGE_WORDS)
-  );
-}
-
-/** "3-4pm" rings at 3 pm, and "11 to 1pm" at 11 am. */
-function getRangeStart(first: ClockTime, second: ClockTime): ClockTime {
-  const crossesNoon = first.hour % 12 > second.hour % 12;
-  const sharedMeridiem =
-    crossesNoon && second.meridiem === 'pm'
-      ? 'am'
-      : crossesNoon
-        ? null
-        : second.meridiem;
-  return {
-    ...first,
-    end: second.end,
-    format: 'explicit',
-    meridiem: first.meridiem ?? sharedMeridiem,
-  };
-}
-
-function mergeRanges(tokens: Token[], times: ClockTime[]): ClockTime[] {
-  const mergedTimes: ClockTime[] = [];
-  for (const time of times) {
-    const previous = mergedTimes[mergedTimes.length - 1];
-    if (previous && isRange(tokens, previous, time)) {
-      mergedTimes[mergedTimes.length - 1] = getRangeStart(previous, time);
-      setRole(tokens, { start: previous.start, end: time.end }, 'time');
-    } else {
-      mergedTimes.push(time);
-    }
-  }
-  return mergedTimes;
 }
 
 /** Applies "6 pm, no, 7" and "7 am, I mean pm". */
@@ -171,24 +76,35 @@ function isSecondAlarm(
   time: ClockTime,
   other: ClockTime,
 ): boolean {
+  if (isSameTime(time, other) || isEventTime(tokens, other)) return false;
+  if (getTimeRank(tokens, other) === getTimeRank(tokens, time)) return true;
+
   const between = getTokensBetween(tokens, time, other);
-  const isListed = between.some(
-    ({ word, role }) => role === null && LIST_WORDS.has(word),
-  );
-  if (!isListed)
+  if (between.length === 0) {
     return (
-      (!isSameTime(time, other) &&
-        getTimeRank(tokens, other) === getTimeRank(tokens, time)) ||
-      (between.length === 0 && isCertainTime(tokens, other))
+      isCertainTime(tokens, other) ||
+      startsClause(tokens[Math.max(time.start, other.start)])
     );
-  if (isEventTime(tokens, other)) return false;
+  }
+  if (!between.some(({ word, role }) => role === null && LIST_WORDS.has(word)))
+    return false;
   const hasOnlyConnectors = !between.some(
     (token) => isContentWord(token) || COMMAND_WORDS.has(token.word),
   );
   return (
     hasOnlyConnectors ||
-    getTimeRank(tokens, other) === getTimeRank(tokens, time) ||
     (other.start > time.start && isCertainTime(tokens, other))
+  );
+}
+
+/** True for "at 8 morning and evening". */
+function hasListedPeriods(tokens: Token[], { periods }: Mentions): boolean {
+  const [first, second] = periods.filter(({ isInLabel }) => !isInLabel);
+  return (
+    first !== undefined &&
+    second !== undefined &&
+    (first.period === 'morning') !== (second.period === 'morning') &&
+    areListed(tokens, first, second)
   );
 }
 
@@ -210,7 +126,10 @@ export function selectTime(
       first.start - second.start,
   );
   if (!time) return null;
-  if (otherTimes.some((other) => isSecondAlarm(tokens, time, other)))
+  if (
+    hasListedPeriods(tokens, mentions) ||
+    otherTimes.some((other) => isSecondAlarm(tokens, time, other))
+  )
     return 'multiple_alarms';
   for (const other of otherTimes) {
     if (!isSameTime(time, other)) setRole(tokens, other, null);

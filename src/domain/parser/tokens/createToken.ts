@@ -1,3 +1,4 @@
+import { getTermId, UNKNOWN_TERM_ID } from './termIds';
 import { joinText, type Tag, type Token } from './token';
 import { MONTH_NAMES, UNIT_MINUTES, WEEKDAY_NAMES } from './vocabulary';
 
@@ -15,20 +16,21 @@ UNIT_MINUTES.forEach((value, name) =>
   KEYWORDS.set(name, { tag: 'unit', value }),
 );
 
-const NUMERIC_FORMATS: [Tag, RegExp][] = [
-  ['number', /^\d+$/],
-  ['clock', /^\d+[:;]/],
-  ['decimal', /^\d*\.\d+$/],
-  ['ordinal', /^\d+(st|nd|rd|th)$/],
-  ['numericDate', /^\d+[-/.]/],
+const NUMERIC_FORMATS: { tag: Tag; pattern: RegExp }[] = [
+  { tag: 'number', pattern: /^\d+$/ },
+  { tag: 'clock', pattern: /^\d+[:;]/ },
+  { tag: 'decimal', pattern: /^\d*\.\d+$/ },
+  { tag: 'ordinal', pattern: /^\d+(st|nd|rd|th)$/ },
+  { tag: 'numericDate', pattern: /^\d+[-/.]\d\d?\b/ },
 ];
 
+const ORDINARY_WORD: Classification = { tag: 'word', value: 0 };
+
 function classifyWord(word: string): Classification {
-  const format = /^[\d.]/.test(word)
-    ? NUMERIC_FORMATS.find(([, pattern]) => pattern.test(word))
-    : undefined;
-  if (format) return { tag: format[0], value: parseFloat(word) };
-  return KEYWORDS.get(word) ?? { tag: 'word', value: 0 };
+  const startsWithLetter = word >= 'a';
+  if (startsWithLetter) return KEYWORDS.get(word) ?? ORDINARY_WORD;
+  const format = NUMERIC_FORMATS.find(({ pattern }) => pattern.test(word));
+  return format ? { tag: format.tag, value: parseFloat(word) } : ORDINARY_WORD;
 }
 
 export function createToken(
@@ -37,31 +39,40 @@ export function createToken(
   word: string,
 ): Token {
   const { tag, value } = classifyWord(word);
-  return { text, separator, word, tag, value, role: null };
+  const tagId = tag === 'word' ? UNKNOWN_TERM_ID : getTermId(`<${tag}>`);
+  return {
+    text,
+    separator,
+    word,
+    tag,
+    wordId: getTermId(word),
+    tagId,
+    value,
+    role: null,
+  };
 }
 
 /** Replaces `tokenCount` tokens with one token that reads as `word`. */
 export type Replacement = { word: string; tokenCount: number };
 
+export type ReplacementReader = (
+  tokens: Token[],
+  index: number,
+) => Replacement | null;
+
 export function replaceTokens(
   tokens: Token[],
-  readReplacement: (tokens: Token[], index: number) => Replacement | null,
-): Token[] {
-  const result: Token[] = [];
-  let nextIndex = 0;
-  tokens.forEach((token, index) => {
-    if (index < nextIndex) return;
+  readReplacement: ReplacementReader,
+): void {
+  for (let index = 0; index < tokens.length; index += 1) {
     const replacement = readReplacement(tokens, index);
-    nextIndex = index + (replacement?.tokenCount ?? 1);
-    result.push(
-      replacement
-        ? createToken(
-            joinText(tokens.slice(index, nextIndex)),
-            token.separator,
-            replacement.word,
-          )
-        : token,
+    if (!replacement) continue;
+    const { word, tokenCount } = replacement;
+    const text = joinText(tokens.slice(index, index + tokenCount));
+    tokens.splice(
+      index,
+      tokenCount,
+      createToken(text, tokens[index]?.separator ?? '', word),
     );
-  });
-  return result;
+  }
 }

@@ -3,15 +3,14 @@ import { hasWord, type Token } from './token';
 import { createWordSet, TIME_SUFFIXES } from './vocabulary';
 
 const HESITATIONS = createWordSet('um umm ummm uh uhh uhm er erm ah hmm hm eh');
-const STUTTERED_WORDS = createWordSet(
-  'at in on the a an my me set wake every to i',
-);
+const STUTTERED_WORDS = createWordSet('at the a an my me set wake every to i');
 
 const WORD_BY_SPLIT_FORM = new Map(
   Object.entries({
     'a m': 'am',
     'p m': 'pm',
     'o clock': 'oclock',
+    'oh clock': 'oclock',
     '0 clock': 'oclock',
     'to morrow': 'tomorrow',
     'to night': 'tonight',
@@ -46,20 +45,29 @@ const NUMBER_BY_HOMOPHONE = new Map(
     ate: '8',
   }),
 );
+const REPEATED_NOUNS = createWordSet(
+  'day morning evening night weekday weekend week',
+);
 const NUMBER_PREPOSITIONS = createWordSet('at for in past');
 
 export function removeDisfluencies(tokens: Token[]): Token[] {
-  return tokens
-    .map((token, index) =>
-      hasWord(tokens[index - 1], HESITATIONS)
-        ? { ...token, separator: ' ' }
-        : token,
-    )
-    .filter((token) => !HESITATIONS.has(token.word) || token.text === 'ER')
-    .filter(
-      ({ word }, index, fluentTokens) =>
-        !STUTTERED_WORDS.has(word) || word !== fluentTokens[index - 1]?.word,
-    );
+  const fluentTokens: Token[] = [];
+  let followsHesitation = false;
+  let previousWord = '';
+  for (const token of tokens) {
+    const isHesitation = HESITATIONS.has(token.word) && token.text !== 'ER';
+    const isStutter =
+      token.word === previousWord && STUTTERED_WORDS.has(token.word);
+    if (!isHesitation && !isStutter) {
+      // The commas in "seven, uh, fifteen" belong to the hesitation.
+      fluentTokens.push(
+        followsHesitation ? { ...token, separator: ' ' } : token,
+      );
+      previousWord = token.word;
+    }
+    followsHesitation = isHesitation;
+  }
+  return fluentTokens;
 }
 
 /** "p.m." is "pm", and "week days" is "weekday". */
@@ -73,12 +81,21 @@ export function readSplitWord(
   return word ? { word, tokenCount: 2 } : null;
 }
 
+/** "ever Monday" is "every Monday". */
+function readMisheardEvery(next: Token | undefined): Replacement | null {
+  return next?.tag === 'weekday' || hasWord(next, REPEATED_NOUNS)
+    ? { word: 'every', tokenCount: 1 }
+    : null;
+}
+
 /** "at for thirty" is "at 4 30". A homophone counts only where a number must stand. */
 export function readHomophone(
   tokens: Token[],
   index: number,
 ): Replacement | null {
   const homophone = tokens[index]?.word ?? '';
+  if (homophone === 'ever' || homophone === 'very')
+    return readMisheardEvery(tokens[index + 1]);
   const word = NUMBER_BY_HOMOPHONE.get(homophone);
   if (!word || !hasWord(tokens[index - 1], NUMBER_PREPOSITIONS)) return null;
   const next = tokens[index + 1];

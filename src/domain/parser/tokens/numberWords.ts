@@ -36,6 +36,11 @@ const ORDINALS = mapWordsToValues(
 
 const DECIMAL_SEPARATORS = createWordSet('point dot colon');
 const ZERO_WORDS = createWordSet('oh o zero');
+const NUMBER_WORDS = new Set([
+  ...CARDINALS.keys(),
+  ...ORDINALS.keys(),
+  ...ZERO_WORDS,
+]);
 
 function readDigit(
   token: Token | undefined,
@@ -72,6 +77,7 @@ export function readNumberWord(
   index: number,
 ): Replacement | null {
   const word = tokens[index]?.word ?? '';
+  if (!NUMBER_WORDS.has(word)) return null;
   const tens = TENS.get(word);
   const twoWordNumber = tens
     ? readCompound(tens, tokens[index + 1])
@@ -79,9 +85,9 @@ export function readNumberWord(
   if (twoWordNumber) return twoWordNumber;
   if (CARDINALS.has(word))
     return { word: `${CARDINALS.get(word)}`, tokenCount: 1 };
-  if (ORDINALS.has(word))
-    return { word: `${ORDINALS.get(word)}th`, tokenCount: 1 };
-  return null;
+  return ORDINALS.has(word)
+    ? { word: `${ORDINALS.get(word)}th`, tokenCount: 1 }
+    : null;
 }
 
 /** "oh six hundred" is "0600", and "a hundred and twenty" is "120". */
@@ -111,9 +117,11 @@ export function readSpokenDecimal(
   tokens: Token[],
   index: number,
 ): Replacement | null {
-  if (!hasWord(tokens[index + 1], DECIMAL_SEPARATORS)) return null;
-  const [whole, fraction] = [tokens[index], tokens[index + 2]];
-  return whole?.tag === 'number' && fraction?.tag === 'number'
+  const whole = tokens[index];
+  const fraction = tokens[index + 2];
+  return whole?.tag === 'number' &&
+    fraction?.tag === 'number' &&
+    hasWord(tokens[index + 1], DECIMAL_SEPARATORS)
     ? { word: `${whole.word}.${fraction.word}`, tokenCount: 3 }
     : null;
 }

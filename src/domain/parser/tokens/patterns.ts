@@ -1,3 +1,4 @@
+import { registerTerm } from './termIds';
 import {
   type ParseContext,
   type Role,
@@ -8,138 +9,156 @@ import {
 } from './token';
 import { splitWords } from './vocabulary';
 
-type Slot = { words: string[]; tags: string[]; isOptional: boolean };
+type Slot = { termIds: number[]; isOptional: boolean };
 
-export type Pattern = {
-  slots: Slot[];
-  /** The words and tags of each required slot. */
-  requiredTerms: string[][];
-};
+type Pattern = { index: number; slots: Slot[] };
+
+/** For each term id, the patterns whose match can start with that term. */
+export type PatternSet = Map<number, Pattern[]>;
 
 export type Match = Span & {
+  patternIndex: number;
   tokens: Token[];
   /** The values of the tokens that matched a `<tag>`, in order. */
   values: number[];
 };
 
 export type Rule<T> = {
-  pattern: Pattern;
+  source: string;
   /** Returns null to decline the match. */
   read: (match: Match, context: ParseContext) => T | null;
 };
 
-/**
- * Compiles a sequence of slots, such as `a? quarter past|after <number>`.
- * `|` separates alternatives, `?` makes a slot optional and `<tag>` matches a token's tag.
- */
-export function compilePattern(source: string): Pattern {
-  const slots = splitWords(source).map((slot) => {
-    const terms = slot.replace('?', '').split('|');
-    return {
-      words: terms.filter((term) => !term.startsWith('<')),
-      tags: terms
-        .filter((term) => term.startsWith('<'))
-        .map((term) => term.slice(1, -1)),
-      isOptional: slot.endsWith('?'),
-    };
-  });
-  const requiredTerms = slots
-    .filter((slot) => !slot.isOptional)
-    .map(({ words, tags }) => [...words, ...tags]);
-  return { slots, requiredTerms };
+type RuleSet<T> = { rules: Rule<T>[]; patterns: PatternSet };
+
+function compileSlot(source: string): Slot {
+  return {
+    termIds: source.replace('?', '').split('|').map(registerTerm),
+    isOptional: source.endsWith('?'),
+  };
 }
 
-export function compilePatterns(...sources: string[]): Pattern[] {
-  return sources.map(compilePattern);
+/**
+ * Each source is a sequence of slots, such as `a? quarter past|after <number>`.
+ * `|` separates alternatives, `?` makes a slot optional and `<tag>` matches a token's tag.
+ */
+export function compilePatterns(...sources: string[]): PatternSet {
+  const patternSet: PatternSet = new Map();
+  sources.forEach((source, index) => {
+    const slots = splitWords(source).map(compileSlot);
+    const firstSlots = slots.slice(
+      0,
+      slots.findIndex((slot) => !slot.isOptional) + 1,
+    );
+    for (const termId of new Set(firstSlots.flatMap((slot) => slot.termIds))) {
+      patternSet.set(termId, [
+        ...(patternSet.get(termId) ?? []),
+        { index, slots },
+      ]);
+    }
+  });
+  return patternSet;
 }
 
 export function createRule<T>(source: string, read: Rule<T>['read']): Rule<T> {
-  return { pattern: compilePattern(source), read };
+  return { source, read };
 }
 
-function matchesSlot(token: Token | undefined, slot: Slot): token is Token {
-  return (
-    token?.role === null &&
-    (slot.words.includes(token.word) || slot.tags.includes(token.tag))
-  );
+export function compileRules<T>(rules: Rule<T>[]): RuleSet<T> {
+  return {
+    rules,
+    patterns: compilePatterns(...rules.map((rule) => rule.source)),
+  };
 }
 
-/** Matches unclaimed tokens from index `start`. Optional slots are greedy. */
-export function matchPatternAt(
+/** Matches unclaimed tokens only. Optional slots are greedy. */
+function matchPattern(
   tokens: Token[],
   start: number,
-  pattern: Pattern,
+  { index, slots }: Pattern,
 ): Match | null {
   const values: number[] = [];
   let end = start;
-  for (const slot of pattern.slots) {
+  for (const { termIds, isOptional } of slots) {
     const token = tokens[end];
-    if (matchesSlot(token, slot)) {
-      if (slot.tags.includes(token.tag)) values.push(token.value);
+    if (token?.role === null && termIds.includes(token.wordId)) {
       end += 1;
-    } else if (!slot.isOptional) {
+    } else if (token?.role === null && termIds.includes(token.tagId)) {
+      values.push(token.value);
+      end += 1;
+    } else if (!isOptional) {
       return null;
     }
   }
-  return { start, end, values, tokens: tokens.slice(start, end) };
+  return {
+    start,
+    end,
+    patternIndex: index,
+    values,
+    tokens: tokens.slice(start, end),
+  };
 }
 
-export function matchAnyPatternAt(
+function collectMatches(
   tokens: Token[],
   start: number,
   patterns: Pattern[],
-): Match | null {
+  matches: Match[],
+): void {
   for (const pattern of patterns) {
-    const match = matchPatternAt(tokens, start, pattern);
-    if (match) return match;
+    const match = matchPattern(tokens, start, pattern);
+    if (match) matches.push(match);
   }
-  return null;
 }
 
-function canMatch({ terms }: ParseContext, pattern: Pattern): boolean {
-  return pattern.requiredTerms.every((slotTerms) =>
-    slotTerms.some((term) => terms.has(term)),
-  );
-}
-
-/** Returns every match in text order, and claims nothing. */
+/** Returns every match that starts from `firstIndex` to `lastIndex`, in text order, and claims nothing. */
 export function findMatches(
-  context: ParseContext,
-  patterns: Pattern[],
+  tokens: Token[],
+  patternSet: PatternSet,
+  firstIndex = 0,
+  lastIndex = tokens.length - 1,
 ): Match[] {
   const matches: Match[] = [];
-  for (const pattern of patterns) {
-    if (!canMatch(context, pattern)) continue;
-    for (let index = 0; index < context.tokens.length; index += 1) {
-      const match = matchPatternAt(context.tokens, index, pattern);
-      if (match) matches.push(match);
-    }
+  for (let start = firstIndex; start <= lastIndex; start += 1) {
+    const token = tokens[start];
+    if (token?.role !== null) continue;
+    const wordPatterns = token.wordId && patternSet.get(token.wordId);
+    const tagPatterns = token.tagId && patternSet.get(token.tagId);
+    if (wordPatterns) collectMatches(tokens, start, wordPatterns, matches);
+    if (tagPatterns) collectMatches(tokens, start, tagPatterns, matches);
   }
-  return sortByStart(matches);
+  return matches;
 }
 
-/** Applies `rules` in order, and claims each accepted match for `role`. */
+export function findMatchAt(
+  tokens: Token[],
+  start: number,
+  patternSet: PatternSet,
+): Match | undefined {
+  return findMatches(tokens, patternSet, start, start)[0];
+}
+
+/** Applies the rules in order, and claims each accepted match for `role`. */
 export function applyRules<T extends object>(
   context: ParseContext,
   role: Role,
-  rules: Rule<T>[],
+  { rules, patterns }: RuleSet<T>,
 ): (T & Span)[] {
+  const matches = findMatches(context.tokens, patterns);
+  if (matches.length === 0) return [];
+  matches.sort(
+    (first, second) =>
+      first.patternIndex - second.patternIndex || first.start - second.start,
+  );
+
   const mentions: (T & Span)[] = [];
-  for (const { pattern, read } of rules) {
-    if (!canMatch(context, pattern)) continue;
-    for (let index = 0; index < context.tokens.length; index += 1) {
-      const match = matchPatternAt(context.tokens, index, pattern);
-      const value = match && read(match, context);
-      if (!match || !value) continue;
-      const mention = { start: match.start, end: match.end, ...value };
-      setRole(context.tokens, mention, role);
-      mentions.push(mention);
-    }
+  for (const match of matches) {
+    if (match.tokens.some((token) => token.role !== null)) continue;
+    const value = rules[match.patternIndex]?.read(match, context);
+    if (!value) continue;
+    const mention = { start: match.start, end: match.end, ...value };
+    setRole(context.tokens, mention, role);
+    mentions.push(mention);
   }
   return sortByStart(mentions);
-}
-
-/** Creates rules that accept every match. */
-export function createClaimRules(...sources: string[]): Rule<object>[] {
-  return sources.map((source) => createRule(source, () => ({})));
 }

@@ -15,13 +15,13 @@ const VARIANTS_BY_WORD = {
   before: 'b4',
   until: 'till til untill',
   through: 'thru',
-  every: 'each evry ea',
+  every: 'each evry evey ea',
   except: 'excluding exept excl besides minus',
   next: 'nxt',
   oclock: 'oclk oclok oclck',
   noon: 'midday noontime',
   midnight: 'midnite',
-  today: '2day tdy tday toady',
+  today: '2day tdy tday',
   tomorrow: `tmrw tmr tmw tmro tmrow tomo tomoz tomm tomrw tomoro tomorow tommorow
     tommorrow tommoro 2moro 2morrow 2mrw 2morow`,
   tonight: 'tonite 2nite 2night tnite tn',
@@ -29,7 +29,7 @@ const VARIANTS_BY_WORD = {
   afternoon: 'arvo aft',
   evening: 'evenin evng',
   night: 'nite',
-  daily: 'everyday',
+  daily: 'everyday daly dayly',
   nightly: 'everynight',
   weekday: 'weekdays wkday wkdays wkdys workday workdays schooldays',
   weekend: 'weekends wknd wknds wkend wkends',
@@ -41,6 +41,10 @@ const VARIANTS_BY_WORD = {
   thursday: 'thu thur thurs thrs',
   friday: 'fri',
   saturday: 'sat',
+  sundays: 'suns',
+  mondays: 'mons',
+  fridays: 'fris',
+  saturdays: 'sats',
   january: 'jan',
   february: 'feb',
   march: 'mar',
@@ -54,15 +58,15 @@ const VARIANTS_BY_WORD = {
   december: 'dec',
   sec: 'secs seconds',
   minute: 'min mins minutes mns minits',
-  hour: 'hr hrs hours houres huors',
+  hour: 'hr hrs hours houres hous',
   day: 'days',
   week: 'weeks wk wks',
   month: 'months',
   year: 'years',
   forty: 'fourty',
-  alarm: 'alarms alram alam alrm alarn allarm alaram larm',
+  alarm: 'alarms alam alrm alarn alaram larm',
   reminder: 'reminders',
-  wake: 'wakeup awaken waken wke waek',
+  wake: 'wakeup awaken waken wke',
   labeled: 'labelled',
   recurring: 'reoccurring reoccuring recurrent repeated',
   repeat: 'repeats recur recurs',
@@ -73,11 +77,30 @@ const VARIANTS_BY_WORD = {
   goes: 'goess gos',
 };
 
-const WORD_BY_VARIANT = new Map(
-  Object.entries(VARIANTS_BY_WORD).flatMap(([word, variants]) =>
-    splitWords(variants).map((variant) => [variant, word] as const),
-  ),
+/** Too short for `isSingleEdit`, which would turn "dairy" into "daily". */
+const SHORT_KEYWORDS = splitWords(
+  'alarm wake every daily today night hour half four five seven eight nine forty fifty',
 );
+
+/** Returns `word` with each letter doubled, and with each pair of letters swapped. */
+function listTypos(word: string): string[] {
+  return [...word].flatMap((letter, index) => [
+    word.slice(0, index) + letter + word.slice(index),
+    word.slice(0, index) +
+      word.charAt(index + 1) +
+      letter +
+      word.slice(index + 2),
+  ]);
+}
+
+const WORD_BY_VARIANT = new Map<string, string>();
+for (const word of SHORT_KEYWORDS) {
+  for (const typo of listTypos(word)) WORD_BY_VARIANT.set(typo, word);
+}
+for (const [word, variants] of Object.entries(VARIANTS_BY_WORD)) {
+  for (const variant of splitWords(variants))
+    WORD_BY_VARIANT.set(variant, word);
+}
 
 /** Keywords long enough that a single typo still identifies them. */
 const CORRECTABLE_WORDS = [
@@ -93,7 +116,7 @@ const CORRECTABLE_WORDS = [
 const CORRECTLY_SPELLED_WORDS = new Set([
   ...CORRECTABLE_WORDS,
   ...createWordSet(`
-    sundae sundaes sundry moaning mourning mooning mooring eventing thirsty
+    sundae sundaes sundry moaning mooning mooring eventing thirsty
     minuet expect excerpt rewind remand pleased eleventh fifteenth midday`),
 ]);
 
@@ -101,39 +124,52 @@ const CORRECTLY_SPELLED_WORDS = new Set([
 export const JOINED_PREFIX =
   /wake(?=me)|me(?=up\b)|set(?=alarm)|(?:[ap]m|every|next|this)(?=tom|tmr|toni|morn|week|[a-z]{2,6}day)/;
 
-const MIN_CORRECTABLE_LENGTH = 5;
+/** The keywords that a word can be a typo of, by its length and then its first letter. */
+const CANDIDATE_INDEX: (Map<string, string[]> | undefined)[] = [];
+for (const keyword of CORRECTABLE_WORDS) {
+  const initial = keyword.charAt(0);
+  for (const length of [
+    keyword.length - 1,
+    keyword.length,
+    keyword.length + 1,
+  ]) {
+    const candidates = (CANDIDATE_INDEX[length] ??= new Map<
+      string,
+      string[]
+    >());
+    candidates.set(initial, [...(candidates.get(initial) ?? []), keyword]);
+  }
+}
 
 /** True if one insertion, deletion, substitution or transposition turns `word` into `keyword`. */
 function isSingleEdit(word: string, keyword: string): boolean {
-  if (word[0] !== keyword[0] || Math.abs(word.length - keyword.length) > 1)
-    return false;
-  let index = 1;
-  while (index < word.length && word[index] === keyword[index]) index += 1;
-  const hasEqualSuffixes = (
-    wordOffset: number,
-    keywordOffset: number,
-  ): boolean =>
-    word.slice(index + wordOffset) === keyword.slice(index + keywordOffset);
-  const isTransposed =
-    word[index] === keyword[index + 1] && word[index + 1] === keyword[index];
+  let start = 0;
+  while (start < word.length && word[start] === keyword[start]) start += 1;
+  let wordEnd = word.length;
+  let keywordEnd = keyword.length;
+  while (
+    Math.min(wordEnd, keywordEnd) > start &&
+    word[wordEnd - 1] === keyword[keywordEnd - 1]
+  ) {
+    wordEnd -= 1;
+    keywordEnd -= 1;
+  }
+  const differenceLength = Math.max(wordEnd, keywordEnd) - start;
+  if (differenceLength !== 2 || wordEnd !== keywordEnd)
+    return differenceLength === 1;
   return (
-    hasEqualSuffixes(1, 0) ||
-    hasEqualSuffixes(0, 1) ||
-    hasEqualSuffixes(1, 1) ||
-    (isTransposed && hasEqualSuffixes(2, 2))
+    word[start] === keyword[start + 1] && word[start + 1] === keyword[start]
   );
 }
 
-function correctTypo(word: string): string {
-  if (word.length < MIN_CORRECTABLE_LENGTH || CORRECTLY_SPELLED_WORDS.has(word))
-    return word;
-  return (
-    CORRECTABLE_WORDS.find((keyword) => isSingleEdit(word, keyword)) ?? word
-  );
+function findIntendedKeyword(word: string): string | undefined {
+  const candidates = CANDIDATE_INDEX[word.length]?.get(word.charAt(0));
+  if (!candidates || CORRECTLY_SPELLED_WORDS.has(word)) return undefined;
+  return candidates.find((keyword) => isSingleEdit(word, keyword));
 }
 
 /** Maps abbreviations, plurals and misspellings to the word that the rules use. */
 export function getCanonicalWord(word: string): string {
-  const correctedWord = WORD_BY_VARIANT.has(word) ? word : correctTypo(word);
-  return WORD_BY_VARIANT.get(correctedWord) ?? correctedWord;
+  const knownWord = WORD_BY_VARIANT.get(word) ?? findIntendedKeyword(word);
+  return knownWord ? (WORD_BY_VARIANT.get(knownWord) ?? knownWord) : word;
 }

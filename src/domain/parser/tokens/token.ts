@@ -22,6 +22,9 @@ export type Token = {
   /** The canonical lowercase spelling. */
   word: string;
   tag: Tag;
+  /** The term ids of `word` and `<tag>`. */
+  wordId: number;
+  tagId: number;
   /** A number's value, a weekday or month index, or a unit's length in minutes. */
   value: number;
   /** Set by the rule that claims the token. Unclaimed tokens form the label. */
@@ -31,12 +34,7 @@ export type Token = {
 /** A range of token indexes. `end` is exclusive. */
 export type Span = { start: number; end: number };
 
-export type ParseContext = {
-  tokens: Token[];
-  /** Every word and tag in `tokens`, so that most patterns are rejected without a scan. */
-  terms: Set<string>;
-  now: Date;
-};
+export type ParseContext = { tokens: Token[]; now: Date };
 
 export function setRole(tokens: Token[], span: Span, role: Role | null): void {
   for (const token of tokens.slice(span.start, span.end)) token.role = role;
@@ -64,6 +62,13 @@ export function precedesContentWord(tokens: Token[], span: Span): boolean {
   return isContentWord(tokens[span.end]) && !startsClause(tokens[span.end]);
 }
 
+export function precedesProperNoun(tokens: Token[], span: Span): boolean {
+  return (
+    precedesContentWord(tokens, span) &&
+    /^[A-Z][a-z]/.test(tokens[span.end]?.text ?? '')
+  );
+}
+
 export function getTokensBetween(
   tokens: Token[],
   first: Span,
@@ -75,14 +80,25 @@ export function getTokensBetween(
   );
 }
 
+/** True if "and" or "or" joins the spans, with no label word between them. */
+export function areListed(tokens: Token[], first: Span, second: Span): boolean {
+  const between = getTokensBetween(tokens, first, second);
+  return (
+    between.some(({ word }) => word === 'and' || word === 'or') &&
+    !between.some(isContentWord)
+  );
+}
+
 export function joinText(tokens: Token[]): string {
-  return tokens
-    .map(({ separator, text }, index) =>
-      index === 0 ? text : separator + text,
-    )
-    .join('');
+  return tokens.reduce(
+    (joined, { separator, text }) =>
+      joined ? joined + separator + text : text,
+    '',
+  );
 }
 
 export function sortByStart<T extends Span>(spans: T[]): T[] {
-  return [...spans].sort((first, second) => first.start - second.start);
+  return spans.length < 2
+    ? spans
+    : [...spans].sort((first, second) => first.start - second.start);
 }

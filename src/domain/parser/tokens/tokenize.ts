@@ -3,7 +3,7 @@ import { readHomophone, readSplitWord, removeDisfluencies } from './dictation';
 import { readLetterSuffix } from './letterSuffixes';
 import { readHundreds, readNumberWord, readSpokenDecimal } from './numberWords';
 import { getCanonicalWord, JOINED_PREFIX } from './spelling';
-import type { ParseContext, Token } from './token';
+import type { Token } from './token';
 import { expandWeekdayInitials } from './weekdayInitials';
 
 /** In order of precedence. */
@@ -12,7 +12,8 @@ const TOKEN_FORMATS = {
   phoneNumber: /(?:1-)?(?:\d{3}-)+\d{4}/,
   yearFirstDate: /\d{4}[-/.]\d\d?[-/.]\d\d?/,
   yearLastDate: /\d\d?[-/.]\d\d?[-/.]\d{4}/,
-  shortDate: /\d\d?\/\d\d?(?:\/\d\d)?|\d\d?-\d\d?(?:-\d\d|(?= (?:at|@) ?\d))/,
+  shortDate: /\d\d?\/\d\d?(?:\/\d\d)?/,
+  hyphenatedDate: /\d\d?-\d\d?(?:-\d\d|(?= (?:at|@) ?\d))/,
   clock: /\d+(?::\d+)+|\d\d? ?[:;] ?\d\d(?![\d:])/,
   decimal: /\d+\.\d+|\B\.\d+|\d+,\d(?= ?h)/,
   ordinal: /\d+(?:st|nd|rd|th)\b/,
@@ -41,18 +42,29 @@ function normalizeCharacters(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-');
 }
 
+/** In order: each reader sees the replacements of the previous ones. */
+const WORD_READERS = [
+  readSplitWord,
+  readNumberWord,
+  readHundreds,
+  readSpokenDecimal,
+  readHomophone,
+];
+
+function normalizeWord(text: string): string {
+  const word = /^\w+$/.test(text)
+    ? text
+    : text.replace(/['’‘`´ ]/g, '').replace(',', '.');
+  return getCanonicalWord(word.toLowerCase());
+}
+
 function splitIntoTokens(text: string): Token[] {
   let previousEnd = 0;
-  return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: tokenText, index }) => {
-    const separator = text.slice(previousEnd, index);
-    previousEnd = index + tokenText.length;
-    const word = getCanonicalWord(
-      tokenText
-        .toLowerCase()
-        .replace(/['’‘`´ ]/g, '')
-        .replace(',', '.'),
-    );
-    return createToken(tokenText, separator, word);
+  return (text.match(TOKEN_PATTERN) ?? []).map((tokenText) => {
+    const start = text.indexOf(tokenText, previousEnd);
+    const separator = text.slice(previousEnd, start);
+    previousEnd = start + tokenText.length;
+    return createToken(tokenText, separator, normalizeWord(tokenText));
   });
 }
 
@@ -73,24 +85,14 @@ function claimQuotedTokens(tokens: Token[], text: string): void {
   for (const token of quotedTokens) token.role = 'label';
 }
 
-export function createParseContext(text: string, now: Date): ParseContext {
-  const fluentTokens = removeDisfluencies(
+export function tokenizeRequest(text: string): Token[] {
+  const wordTokens = removeDisfluencies(
     splitIntoTokens(normalizeCharacters(text)),
   );
-  const wordTokens = [
-    readSplitWord,
-    readNumberWord,
-    readHundreds,
-    readSpokenDecimal,
-    readHomophone,
-  ].reduce(replaceTokens, fluentTokens);
-  const tokens = replaceTokens(
-    expandWeekdayInitials(wordTokens),
-    readLetterSuffix,
-  );
-  claimQuotedTokens(tokens, text);
-
-  const terms = new Set<string>();
-  for (const { word, tag } of tokens) terms.add(word).add(tag);
-  return { tokens, terms, now };
+  for (const reader of WORD_READERS) replaceTokens(wordTokens, reader);
+  // Before the suffixes, so that the "M" in "7 M-F" is not read as minutes.
+  const tokens = expandWeekdayInitials(wordTokens);
+  replaceTokens(tokens, readLetterSuffix);
+  if (/["“'‘]/.test(text)) claimQuotedTokens(tokens, text);
+  return tokens;
 }

@@ -29,6 +29,7 @@ export const UNIT_MINUTES = new Map([
 ]);
 
 export const TIME_SUFFIXES = createWordSet('am pm oclock');
+export const RANGE_WORDS = createWordSet('to until through');
 export const DETERMINERS = createWordSet('a an the my our your his her their');
 export const ALARM_NOUNS = createWordSet(
   'alarm reminder timer alert notification buzzer countdown',
@@ -45,7 +46,7 @@ export const FUNCTION_WORDS = new Set([
     these next last coming every both all except not no because if when now
     i im id ill ive me we us you it its there is are be will would can could
     should must do have has got need want like please thanks ok yes
-    set wake remind ring repeat repeating recurring new another clock time
+    set wake remind ring repeat repeating recurring new another time
     today tomorrow tonight morning afternoon evening night mornings afternoons
     evenings nights noon midnight weekday weekend daily nightly weekly sharp
     exactly ish called named labeled titled starting actually instead`),

@@ -38,7 +38,6 @@ function hasAdjacentInitial(tokens: Token[], index: number): boolean {
 }
 
 function readInitials(token: Token, index: number, tokens: Token[]): string[] {
-  if (!INITIALS_WORD.test(token.word)) return [];
   if (isInitial(token))
     return hasAdjacentInitial(tokens, index) ? [token.word] : [];
   return WORDS_THAT_LOOK_LIKE_INITIALS.test(token.word)
@@ -51,7 +50,9 @@ export function expandWeekdayInitials(tokens: Token[]): Token[] {
   const result: Token[] = [];
   let previousDay = -1;
   tokens.forEach((token, index) => {
-    const initials = readInitials(token, index, tokens);
+    const initials = INITIALS_WORD.test(token.word)
+      ? readInitials(token, index, tokens)
+      : [];
     if (initials.length === 0) result.push(token);
     initials.forEach((initial, initialIndex) => {
       const days = DAYS_BY_INITIAL.get(initial) ?? [];
