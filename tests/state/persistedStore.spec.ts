@@ -2,6 +2,8 @@ import {
   discardUnreadableAlarms,
   reconcileAlarms,
 } from '~/features/alarms/reconcileAlarms';
+import { savedPairingDefinition } from '~/features/pairing/savedPairing';
+import { createPersistedStore } from '~/state/persistedStore';
 import {
   addUserAlarm,
   createTestRuntime,
@@ -37,6 +39,7 @@ it('opens every store of storage version 1', () => {
     activity: runtime.activityStore.getState(),
     alarms: runtime.alarmStore.getState(),
     connections: runtime.connectionStore.getState(),
+    pairing: createPersistedStore(services, savedPairingDefinition).getState(),
     settings: runtime.settingsStore.getState(),
   }).toMatchObject(storageVersion1);
 });

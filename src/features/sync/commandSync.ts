@@ -60,23 +60,33 @@ function toConfirmation({
   };
 }
 
+/** A repeated confirmation changes nothing, so the results are removed in one write at the end. */
 export async function confirmCommands(
   { alarmStore, services }: Runtime,
   deviceSecret: string,
 ): Promise<void> {
-  for (const result of alarmStore.getState().commandResults) {
-    // 404 means that the server has purged the command and cannot redeliver it.
-    await ignoreStatus(
-      404,
-      services.apiClient.confirmCommand(
-        deviceSecret,
-        result.commandId,
-        toConfirmation(result),
-      ),
-    );
-    const { commandResults } = alarmStore.getState();
-    alarmStore.setState({
-      commandResults: commandResults.filter((other) => other !== result),
-    });
+  const acknowledgedResults = new Set<CommandResult>();
+  try {
+    for (const result of alarmStore.getState().commandResults) {
+      // 404 means that the server has purged the command and cannot redeliver it.
+      await ignoreStatus(
+        404,
+        services.apiClient.confirmCommand(
+          deviceSecret,
+          result.commandId,
+          toConfirmation(result),
+        ),
+      );
+      acknowledgedResults.add(result);
+    }
+  } finally {
+    if (acknowledgedResults.size > 0) {
+      const { commandResults } = alarmStore.getState();
+      alarmStore.setState({
+        commandResults: commandResults.filter(
+          (result) => !acknowledgedResults.has(result),
+        ),
+      });
+    }
   }
 }
