@@ -1,4 +1,4 @@
-import './nativeSwitch.css';
+import './preview/nativeControls.css';
 
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
