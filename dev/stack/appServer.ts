@@ -15,11 +15,14 @@ import { buildServerProcessOptions } from '~dev/stack/serverProcesses';
 export type AppServer = { url: string; stop(): Promise<void> };
 
 /** Exports the dev entry as static files and serves them on a free port. */
-export async function startAppServer(): Promise<AppServer> {
+export async function startAppServer(
+  exportFlags: string[] = [],
+): Promise<AppServer> {
   const outputDirectory = path.join(tmpdir(), `bellwren-app-${randomUUID()}`);
   await runProcess(
     buildExpoOptions([
       'export',
+      ...exportFlags,
       '--platform',
       'web',
       '--output-dir',
