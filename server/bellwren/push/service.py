@@ -11,7 +11,12 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import func, select, update
 
 from bellwren.clock import get_current_time
-from bellwren.commands.models import COMMAND_LIFETIME, IS_QUEUED_OR_DELIVERED, IS_UNCONFIRMED, Command
+from bellwren.commands.models import (
+    COMMAND_LIFETIME,
+    IS_QUEUED_OR_DELIVERED,
+    IS_UNCONFIRMED,
+    Command,
+)
 from bellwren.database import begin_transaction
 from bellwren.devices.models import Device, Platform
 from bellwren.push.gateway import InvalidPushTokenError, Push, PushGateway, TemporaryPushError
