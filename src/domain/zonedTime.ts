@@ -35,9 +35,9 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-// The 12-hour setting of iOS can override `hourCycle`.
+// Despite `hourCycle`, Hermes formats midnight as 24 on Android and can follow the 12-hour setting on iOS.
 function to24Hour(hour: number, dayPeriod?: string): number {
-  if (dayPeriod === undefined) return hour;
+  if (dayPeriod === undefined) return hour % 24;
   return (hour % 12) + (dayPeriod.toUpperCase() === 'PM' ? 12 : 0);
 }
 
