@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   enterText,
+  openSheet,
   pressButton,
   renderRequestBar,
   renderTypedRequest,
@@ -14,8 +15,7 @@ import {
 
 async function renderSpokenRequest(runtime = createTestRuntime()) {
   const result = await renderRequestBar(runtime);
-  await pressButton('Speak a request');
-  await screen.findByLabelText('Alarm request');
+  await openSheet('Speak a request');
   return result;
 }
 
