@@ -23,7 +23,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, Session
 
-from bellwren.settings import DatabaseSettings
+from bellwren.settings import DatabaseSettings, get_settings
 
 Rows = Sequence[Row[*tuple[Any, ...]]]
 
@@ -100,10 +100,11 @@ def fetch_rows(statement: Executable, **parameters: object) -> Rows:
         with engine.connect() as connection:
             return connection.execute(statement, parameters).all()
 
-    try:
-        return execute_statement()
-    except OperationalError as error:
-        # Repeating a read after PostgreSQL restarts is safe, and saves a ping before each one.
-        if not error.connection_invalidated:
-            raise
-        return execute_statement()
+    # Retrying saves a ping before each read. A restart closes every pooled connection.
+    for _ in range(get_settings().database_pool_size):
+        try:
+            return execute_statement()
+        except OperationalError as error:
+            if not error.connection_invalidated:
+                raise
+    return execute_statement()

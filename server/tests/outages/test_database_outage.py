@@ -44,6 +44,19 @@ def test_first_request_after_a_restart_succeeds(pending_alarm_id, device_client,
     assert [command["alarmId"] for command in device_client.pull_commands()] == [pending_alarm_id]
 
 
+@pytest.mark.usefixtures("frozen_clock")
+def test_read_succeeds_when_a_restart_closed_every_pooled_connection(app, client, stop_database):
+    engine = app.extensions["autocommit_engine"]
+    engine.dispose()
+    for connection in [engine.connect() for _ in range(engine.pool.size())]:
+        connection.close()
+
+    with stop_database():
+        pass
+
+    assert client.get("/health").status_code == 200
+
+
 def test_wait_that_ends_during_an_outage_returns_pending(
     tools, device_client, start_call, stop_database
 ):
