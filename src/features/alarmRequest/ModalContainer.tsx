@@ -8,7 +8,7 @@ export function ModalContainer({ children }: PropsWithChildren): ReactElement {
 
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={() => dismiss()}
       style={styles.container}
     >
