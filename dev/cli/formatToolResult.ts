@@ -21,8 +21,5 @@ export function formatToolResult({
 }: ToolResult): string {
   const summary = [status, reason, message].filter(Boolean).join(': ');
   const listedAlarms = alarms ?? (alarm ? [alarm] : []);
-  return [
-    summary || `Alarms: ${listedAlarms.length}`,
-    ...listedAlarms.map(formatAlarm),
-  ].join('\n');
+  return [summary, ...listedAlarms.map(formatAlarm)].join('\n');
 }

@@ -40,7 +40,7 @@ Options:
 function printSignInSteps(authorizationUrl: URL, name: string): void {
   console.error(`Connect "${name}" to Bellwren:
 
-1. In the app, open Settings > Connections > Connect an assistant, and show the code.
+1. In the app, open Settings > Connections > Show my four words.
 2. Open this address and enter the four words:
 
 ${authorizationUrl}
@@ -53,13 +53,18 @@ async function signInAssistant(
   serverUrl: string,
   name: string,
 ): Promise<Assistant> {
-  const mcpUrl = new URL('/mcp', serverUrl);
+  if (!/^https?:\/\//i.test(serverUrl)) {
+    throw new Error(
+      `--server must start with http:// or https://, got "${serverUrl}"`,
+    );
+  }
   await fetch(new URL('/health', serverUrl)).catch(() => {
     throw new Error(
       `No server answers at ${serverUrl}. Start it with: npm run dev`,
     );
   });
 
+  const mcpUrl = new URL('/mcp', serverUrl);
   const credentialsPath = getCredentialsPath(mcpUrl.origin, name);
   const redirectListener = await startRedirectListener();
   return connectAssistant({

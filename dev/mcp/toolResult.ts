@@ -16,7 +16,7 @@ export type ToolAlarm = {
 /** A tool's `structuredContent`. `list_alarms` has `alarms`; the other tools have `status`. */
 export type ToolResult = {
   status?: ToolStatus;
-  message?: string;
+  message: string;
   reason?: string | null;
   alarm?: ToolAlarm | null;
   alarms?: ToolAlarm[];
