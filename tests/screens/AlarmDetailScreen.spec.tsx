@@ -230,6 +230,13 @@ it('schedules a failed alarm on Try again', async () => {
   expect(getAlarms(runtime)).toMatchObject([{ status: 'set' }]);
 });
 
+it('offers Open Settings while the permission is denied', async () => {
+  runtime.services.alarmScheduler.setPermission('denied');
+  await renderDetail(await addUserAlarm(runtime));
+
+  expect(screen.getByText('Open Settings')).toBeOnTheScreen();
+});
+
 it('deletes the alarm and closes the screen on Delete', async () => {
   const { navigation } = await renderDetail(await addUserAlarm(runtime));
 

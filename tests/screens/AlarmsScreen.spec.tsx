@@ -186,6 +186,13 @@ describe('switch', () => {
 });
 
 describe('Try again', () => {
+  it('gives the reason in the past tense', async () => {
+    await addUserAlarms(runtime, 6);
+    await renderAlarms();
+
+    expect(screen.getByText('You were at your alarm limit.')).toBeOnTheScreen();
+  });
+
   it('prompts for an undetermined permission before it schedules the alarm', async () => {
     runtime.services.alarmScheduler.setPermission('undetermined');
     await addUserAlarm(runtime);

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppSwitch } from '~/components/AppSwitch';
-import { Banner } from '~/components/Banner';
 import { Button } from '~/components/Button';
 import { playHaptic } from '~/components/haptics';
 import { KindPicker } from '~/components/KindPicker';
@@ -19,6 +18,7 @@ import {
   getChangedFields,
 } from '~/features/alarmDetail/alarmDraft';
 import { DateRow } from '~/features/alarmDetail/DateRow';
+import { FailureBanner } from '~/features/alarmDetail/FailureBanner';
 import { HeaderSaveButton } from '~/features/alarmDetail/HeaderSaveButton';
 import { LabelRow } from '~/features/alarmDetail/LabelRow';
 import { describeNextRing } from '~/features/alarmDetail/nextRingText';
@@ -26,7 +26,6 @@ import { SourceCard } from '~/features/alarmDetail/SourceCard';
 import { TimeCard } from '~/features/alarmDetail/TimeCard';
 import { useDiscardConfirmation } from '~/features/alarmDetail/useDiscardConfirmation';
 import { SnoozeBanner } from '~/features/alarms/components/SnoozeBanner';
-import { FAIL_REASON_TEXT } from '~/features/alarms/failReasonText';
 import { useAlarmActions } from '~/features/alarms/useAlarmActions';
 import { useDisplayStatus } from '~/features/alarms/useDisplayStatus';
 import { useNow } from '~/hooks/useNow';
@@ -81,14 +80,9 @@ export function AlarmEditor({ alarm }: { alarm: Alarm }): ReactElement {
       <View>
         <SnoozeBanner alarm={alarm} />
         {alarm.failReason && (
-          <Banner
-            tone="error"
-            icon="alert-circle"
-            title={FAIL_REASON_TEXT[alarm.failReason]}
-            action={{
-              label: 'Try again',
-              onPress: () => submitChanges({ ...changes, enabled: true }),
-            }}
+          <FailureBanner
+            failReason={alarm.failReason}
+            onRetry={() => submitChanges({ ...changes, enabled: true })}
           />
         )}
         <TimeCard

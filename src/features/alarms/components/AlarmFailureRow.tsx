@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { TextButton } from '~/components/TextButton';
 import type { FailReason } from '~/domain/alarm';
-import { FAIL_REASON_TEXT } from '~/features/alarms/failReasonText';
+import { PAST_FAIL_REASON_TEXT } from '~/features/alarms/failReasonText';
 import { createThemedStyles, radius, spacing } from '~/theme';
 
 type Props = { failReason: FailReason; onRetry: () => void };
@@ -14,7 +14,7 @@ export function AlarmFailureRow({ failReason, onRetry }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <AppText variant="caption" style={styles.reason}>
-        {FAIL_REASON_TEXT[failReason]}
+        {PAST_FAIL_REASON_TEXT[failReason]}
       </AppText>
       <TextButton label="Try again" color="error" onPress={onRetry} />
     </View>

@@ -34,8 +34,8 @@ export const AlarmRow = memo(function AlarmRow({
   const status = useDisplayStatus(alarm);
   const { permission } = useAlarmPermission();
   const isSwipingRef = useRef(false);
-  const isReasonInBanner =
-    alarm.failReason === 'permission_denied' && permission === 'denied';
+  // While the permission is denied, the list's banner gives the cause and the fix.
+  const canRetry = permission !== 'denied';
 
   function openAlarm(): void {
     // Releasing a swipe must not also count as a press.
@@ -76,7 +76,7 @@ export const AlarmRow = memo(function AlarmRow({
             <StatusBadge status={status} />
           </View>
         </View>
-        {alarm.failReason && !isReasonInBanner && (
+        {alarm.failReason && canRetry && (
           <AlarmFailureRow
             failReason={alarm.failReason}
             onRetry={() => saveChanges({ enabled: true })}
