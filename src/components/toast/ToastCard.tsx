@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { AppText } from '~/components/AppText';
@@ -31,31 +32,42 @@ export function ToastCard({
   return (
     <Animated.View
       entering={FadeInDown.duration(FADE_DURATION_MS)}
-      style={styles.card}
+      style={styles.container}
     >
-      <Icon {...TYPE_ICONS[type]} />
-      <AppText variant="label" color="onInverseSurface" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <TextButton
-          label={action.label}
-          color="inverseAccent"
-          onPress={handleActionPress}
-        />
-      )}
+      {/* The toast covers content, so a press dismisses it. */}
+      <Pressable
+        accessible={false}
+        focusable={false}
+        onPress={onDismiss}
+        style={styles.card}
+      >
+        <Icon {...TYPE_ICONS[type]} />
+        <AppText
+          variant="label"
+          color="onInverseSurface"
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <TextButton
+            label={action.label}
+            color="inverseAccent"
+            onPress={handleActionPress}
+          />
+        )}
+      </Pressable>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { alignSelf: 'stretch', marginHorizontal: spacing.lg },
   card: {
     minHeight: 64,
-    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.inverseSurface,
