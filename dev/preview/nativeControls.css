@@ -27,6 +27,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web focuses the first button of a Modal, which shows no focus ring on a phone. */
+[aria-modal] button {
+  outline: none;
+}
+
 /* A Modal covers the device frame, not the control panel beside it. */
 @media (min-width: 760px) {
   div:has(+ [aria-label='Control panel']) {
