@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import {
+  CodeGenerator,
+  withAppDelegate,
+  withInfoPlist,
+} from 'expo/config-plugins';
 import { env } from 'node:process';
 
 import { version } from './package.json';
@@ -48,13 +52,47 @@ function withPushBackgroundModeOnly(config: ExpoConfig): ExpoConfig {
   });
 }
 
+// In a debug build the development launcher starts React Native.
+const PUSH_HANDLER_SWIFT = `#if !DEBUG
+  public override func application(
+    _ application: UIApplication,
+    didReceiveRemoteNotification userInfo: [AnyHashable: Any],
+    fetchCompletionHandler completionHandler: @escaping (UIBackgroundFetchResult) -> Void
+  ) {
+    // This has no effect if React Native is running.
+    if let factory = reactNativeFactory {
+      factory.rootViewFactory.initializeReactHost(
+        launchOptions: nil,
+        bundleConfiguration: factory.bundleConfiguration,
+        devMenuConfiguration: RCTDevMenuConfiguration.default()
+      )
+    }
+    super.application(application, didReceiveRemoteNotification: userInfo, fetchCompletionHandler: completionHandler)
+  }
+#endif`;
+
+/** Expo starts React Native when a scene connects, but a push can launch the app without a scene. */
+function withReactNativeStartOnPush(config: ExpoConfig): ExpoConfig {
+  return withAppDelegate(config, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: modConfig.modResults.contents,
+      newSrc: PUSH_HANDLER_SWIFT,
+      tag: 'push-handler',
+      anchor: '// Linking API',
+      offset: 0,
+      comment: '  //',
+    }).contents;
+    return modConfig;
+  });
+}
+
 const buildSettings: BuildSettings = {
   serverUrl: readServerUrl(),
   assistantListingUrl: env.EXPO_PUBLIC_ASSISTANT_LISTING_URL,
   bugsnag: { apiKey: env.EXPO_PUBLIC_BUGSNAG_API_KEY },
 };
 
-export default withPushBackgroundModeOnly({
+const appConfig: ExpoConfig = {
   name: 'Bellwren',
   slug: 'bellwren',
   scheme: 'bellwren',
@@ -105,8 +143,15 @@ export default withPushBackgroundModeOnly({
     ],
   },
   plugins: [
-    // modules/system-alarm uses java.time, which starts at API 26.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // modules/system-alarm uses java.time, which starts at API 26.
+        android: { minSdkVersion: 26 },
+        // An app built with Xcode 27 does not launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-audio',
       {
@@ -125,6 +170,8 @@ export default withPushBackgroundModeOnly({
         },
       },
     ],
+    // The app is in English only, and a right-to-left layout would misplace the room's sprites.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-notifications',
       {
@@ -157,4 +204,8 @@ export default withPushBackgroundModeOnly({
       },
     ],
   ],
-});
+};
+
+export default withReactNativeStartOnPush(
+  withPushBackgroundModeOnly(appConfig),
+);

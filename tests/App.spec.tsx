@@ -1,7 +1,8 @@
 import type { InitialState } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
-import { Keyboard, Linking } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { App } from '~/App';
 import { reconcileAlarms } from '~/features/alarms/reconcileAlarms';
@@ -12,6 +13,11 @@ import {
   type TestRuntime,
 } from '~tests/support/testRuntime';
 
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearInitialURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+}));
 jest.mock('expo-splash-screen');
 jest.mock(
   'react-native-safe-area-context',
@@ -44,7 +50,7 @@ function ringNextAlarm() {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  jest.mocked(Linking.getLinkingURL).mockReturnValue(null);
   runtime = createTestRuntime();
   runtime.settingsStore.setState({ onboarded: true, boringMode: true });
 });
@@ -91,7 +97,7 @@ describe('result notification', () => {
 
 describe('bellwren://pair', () => {
   it('opens Pair when it launched the app', async () => {
-    jest.mocked(Linking.getInitialURL).mockResolvedValue('bellwren://pair');
+    jest.mocked(Linking.getLinkingURL).mockReturnValue('bellwren://pair');
 
     await renderApp();
 

@@ -93,6 +93,17 @@ describe('iOS', () => {
     ]);
   });
 
+  it('adopts the scene life cycle', () => {
+    assert.ok(readPlist('Info.plist').UIApplicationSceneManifest);
+  });
+
+  it('starts React Native for a push that arrives without a scene', () => {
+    assert.match(
+      readText('ios/Bellwren/AppDelegate.swift'),
+      /class AppDelegate.*didReceiveRemoteNotification.*initializeReactHost.*class ReactNativeDelegate/s,
+    );
+  });
+
   it('follows the system color scheme', () => {
     assert.equal(readPlist('Info.plist').UIUserInterfaceStyle, 'Automatic');
   });
@@ -144,6 +155,13 @@ describe('Android', () => {
     assert.match(
       readText('android/gradle.properties'),
       /^android\.minSdkVersion=26$/m,
+    );
+  });
+
+  it('keeps a left-to-right layout in every language', () => {
+    assert.match(
+      readText('android/app/src/main/res/values/strings.xml'),
+      /name="ExpoLocalization_supportsRTL"[^>]*>false</,
     );
   });
 

@@ -1,7 +1,7 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
-import { Linking } from 'react-native';
 
 import { useRuntime } from '~/hooks/useRuntime';
 
@@ -9,7 +9,7 @@ const PAIR_URL_PATTERN = /^bellwren:\/\/pair(?:[/?#]|$)/i;
 
 /** Navigates for a link or a pressed notification, including the one that launched the app. */
 export function DeepLinkHandler(): null {
-  const { crashReporter, notifier } = useRuntime().services;
+  const { notifier } = useRuntime().services;
   const navigation = useNavigation();
   const { dismissAll: dismissSheets } = useBottomSheetModal();
 
@@ -20,6 +20,8 @@ export function DeepLinkHandler(): null {
 
   const openUrl = useEffectEvent((url: string | null) => {
     if (!url || !PAIR_URL_PATTERN.test(url)) return;
+    // Otherwise the next mount would open this URL again.
+    Linking.clearInitialURL();
     dismissSheets();
     // A second Pair screen would replace the pairing session that is in progress.
     navigation.navigate('Pair', undefined, { merge: true, pop: true });
@@ -31,15 +33,13 @@ export function DeepLinkHandler(): null {
   );
 
   useEffect(() => {
-    Linking.getInitialURL().then(
-      (url) => openUrl(url),
-      crashReporter.reportError,
-    );
+    // getInitialURL() is null if a push started React Native before the link opened the app.
+    openUrl(Linking.getLinkingURL());
     const subscription = Linking.addEventListener('url', ({ url }) =>
       openUrl(url),
     );
     return () => subscription.remove();
-  }, [crashReporter]);
+  }, []);
 
   return null;
 }
