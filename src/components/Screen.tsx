@@ -1,10 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomPadding } from '~/hooks/useBottomPadding';
 import { useLargeText } from '~/hooks/useLargeText';
 import { createThemedStyles, spacing } from '~/theme';
+
+// An edge-to-edge Android window does not resize for the keyboard. On iOS the scroll view insets itself.
+const KEYBOARD_BEHAVIOR = Platform.OS === 'android' ? 'padding' : undefined;
 
 type Props = {
   children: ReactNode;
@@ -23,13 +27,18 @@ export function Screen({
 }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const headerHeight = use(HeaderHeightContext);
   const paddingBottom = useBottomPadding();
   const isLargeText = useLargeText();
   const hasPinnedFooter = Boolean(footer) && isFooterPinned && !isLargeText;
   const hasInlineFooter = Boolean(footer) && !hasPinnedFooter;
 
   return (
-    <View style={[styles.screen, !hasHeader && { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior={KEYBOARD_BEHAVIOR}
+      keyboardVerticalOffset={headerHeight}
+      style={[styles.screen, !hasHeader && { paddingTop: insets.top }]}
+    >
       {/* An iOS large title collapses only if the scroll view is the first child. */}
       <ScrollView
         automaticallyAdjustKeyboardInsets
@@ -46,7 +55,7 @@ export function Screen({
       {hasPinnedFooter && (
         <View style={[styles.pinnedFooter, { paddingBottom }]}>{footer}</View>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
