@@ -17,7 +17,8 @@ export function AppSwitch({
   const colors = useColors();
   return (
     <Switch
-      aria-label={accessibilityLabel}
+      // The native Switch ignores `aria-label`.
+      accessibilityLabel={accessibilityLabel}
       value={value}
       onValueChange={onValueChange}
       hitSlop={spacing.sm}
