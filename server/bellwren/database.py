@@ -8,6 +8,7 @@ from typing import Any, ClassVar, Literal
 import psycopg
 from flask import Flask, current_app
 from sqlalchemy import (
+    CursorResult,
     DateTime,
     Engine,
     Executable,
@@ -92,19 +93,29 @@ def run_after_commit(session: Session, callback: Callable[[], None]) -> None:
     session.info.setdefault("after_commit", []).append(callback)
 
 
+def execute_statement(
+    session: Session, statement: Executable, **parameters: object
+) -> CursorResult[*tuple[Any, ...]]:
+    """Run `statement` in the session's transaction, without flushing or updating its objects.
+
+    Frequent requests pass a module constant, so that SQLAlchemy builds the statement only once.
+    """
+    return session.connection().execute(statement, parameters)
+
+
 def fetch_rows(statement: Executable, **parameters: object) -> Rows:
     """Run one SELECT without the BEGIN and COMMIT round trips of a transaction."""
     engine: Engine = current_app.extensions["autocommit_engine"]
 
-    def execute_statement() -> Rows:
+    def run_query() -> Rows:
         with engine.connect() as connection:
             return connection.execute(statement, parameters).all()
 
     # Retrying saves a ping before each read. A restart closes every pooled connection.
     for _ in range(get_settings().database_pool_size):
         try:
-            return execute_statement()
+            return run_query()
         except OperationalError as error:
             if not error.connection_invalidated:
                 raise
-    return execute_statement()
+    return run_query()

@@ -1,15 +1,16 @@
 """An alarm's state as a plain value, and its conversion from and to the alarms table."""
 
 import datetime as dt
-from dataclasses import asdict, dataclass, fields, replace
+from dataclasses import dataclass, fields, replace
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.orm import Session
 
 from bellwren.alarms.models import Alarm, AlarmKind, AlarmStatus, FailReason, InactiveReason
 from bellwren.alarms.schemas import AlarmState
 from bellwren.clock import get_current_time
+from bellwren.database import execute_statement
 
 
 @dataclass(slots=True)
@@ -38,9 +39,15 @@ class AlarmRecord:
 RECORD_FIELD_NAMES = [field.name for field in fields(AlarmRecord)]
 RECORD_COLUMNS = [Alarm.__table__.c[name] for name in RECORD_FIELD_NAMES]
 
+UPDATE_ALARM = update(Alarm).where(Alarm.id == bindparam("alarm_id"))
+
 
 def to_record(alarm: Alarm | AlarmState) -> AlarmRecord:
     return AlarmRecord(*(getattr(alarm, name) for name in RECORD_FIELD_NAMES))
+
+
+def to_column_values(alarm: AlarmRecord) -> dict[str, object]:
+    return {name: getattr(alarm, name) for name in RECORD_FIELD_NAMES}
 
 
 def to_inactive(alarm: AlarmRecord, reason: InactiveReason) -> AlarmRecord:
@@ -55,8 +62,5 @@ def to_failed(alarm: AlarmRecord, reason: FailReason) -> AlarmRecord:
 
 def save_alarm(session: Session, alarm: AlarmRecord, revision: int | None) -> None:
     deleted_at = get_current_time() if alarm.is_deleted else None
-    session.execute(
-        update(Alarm)
-        .where(Alarm.id == alarm.id)
-        .values(**asdict(alarm), revision=revision, deleted_at=deleted_at)
-    )
+    values = to_column_values(alarm) | {"revision": revision, "deleted_at": deleted_at}
+    execute_statement(session, UPDATE_ALARM, alarm_id=alarm.id, **values)

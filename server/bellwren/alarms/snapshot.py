@@ -1,15 +1,14 @@
 """Updates the server's copy of a device's alarms from a snapshot."""
 
 from collections.abc import Collection, Sequence
-from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from bellwren.alarms.models import Alarm
-from bellwren.alarms.record import save_alarm, to_inactive, to_record
+from bellwren.alarms.record import save_alarm, to_column_values, to_inactive, to_record
 from bellwren.alarms.schemas import AlarmSnapshot, AlarmState
 from bellwren.connections.models import Connection
 from bellwren.database import begin_transaction
@@ -17,6 +16,12 @@ from bellwren.devices.locking import lock_device
 
 # Bounds the rows, deleted ones included, that a device can add by reporting new ids.
 MAX_STORED_ALARMS = 10_000
+
+SELECT_CONNECTION_IDS = select(Connection.id).where(
+    Connection.device_id == bindparam("device_id"), Connection.revoked_at.is_(None)
+)
+SELECT_ALARMS = select(Alarm).where(Alarm.connection_id.in_(bindparam("connection_ids")))
+SELECT_UNDELETED_ALARMS = SELECT_ALARMS.where(Alarm.deleted_at.is_(None))
 
 
 def apply_snapshot(device_id: UUID, snapshot: AlarmSnapshot) -> None:
@@ -26,11 +31,7 @@ def apply_snapshot(device_id: UUID, snapshot: AlarmSnapshot) -> None:
             return
         device.snapshot_revision = snapshot.revision
 
-        connection_ids = session.scalars(
-            select(Connection.id).where(
-                Connection.device_id == device_id, Connection.revoked_at.is_(None)
-            )
-        ).all()
+        connection_ids = session.scalars(SELECT_CONNECTION_IDS, {"device_id": device_id}).all()
         states_by_id = {state.id: state for state in snapshot.alarms}
         for alarm in load_alarms(session, connection_ids, states_by_id.keys()):
             apply_state(session, alarm, states_by_id.pop(alarm.id, None), snapshot.revision)
@@ -41,10 +42,10 @@ def load_alarms(
     session: Session, connection_ids: Sequence[UUID], reported_ids: Collection[UUID]
 ) -> list[Alarm]:
     """Return the connections' alarms, omitting deleted ones that are not in `reported_ids`."""
-    select_alarms = select(Alarm).where(Alarm.connection_id.in_(connection_ids))
-    alarms = list(session.scalars(select_alarms.where(Alarm.deleted_at.is_(None))))
+    parameters = {"connection_ids": connection_ids}
+    alarms = list(session.scalars(SELECT_UNDELETED_ALARMS, parameters))
     if missing_ids := set(reported_ids) - {alarm.id for alarm in alarms}:
-        alarms += session.scalars(select_alarms.where(Alarm.id.in_(missing_ids)))
+        alarms += session.scalars(SELECT_ALARMS.where(Alarm.id.in_(missing_ids)), parameters)
     return alarms
 
 
@@ -65,7 +66,11 @@ def restore_purged_alarms(
 ) -> None:
     """Insert the alarms that the device still has after the server purged its copy."""
     rows = [
-        {**asdict(to_record(state)), "connection_id": state.connection_id, "revision": revision}
+        {
+            **to_column_values(to_record(state)),
+            "connection_id": state.connection_id,
+            "revision": revision,
+        }
         for state in states
         if state.connection_id in connection_ids
     ]

@@ -3,7 +3,7 @@
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from bellwren.alarms.models import Alarm
@@ -13,9 +13,19 @@ from bellwren.commands.completion import publish_after_commit
 from bellwren.commands.models import Command
 from bellwren.commands.payloads import apply_payload
 from bellwren.commands.schemas import CommandConfirmation
-from bellwren.database import begin_transaction
+from bellwren.database import begin_transaction, execute_statement
 from bellwren.devices.locking import lock_device
 from bellwren.errors import NotFoundError
+
+SELECT_COMMAND_AND_ALARM = (
+    select(Command, Alarm)
+    .join(Alarm)
+    .where(Command.id == bindparam("command_id"), Command.device_id == bindparam("device_id"))
+)
+FINISH_COMMAND = update(Command).where(
+    Command.id == bindparam("command_id"),
+    Command.finished_at.is_(None) | (Command.error == "device_unreachable"),
+)
 
 
 def apply_confirmation(
@@ -23,11 +33,8 @@ def apply_confirmation(
 ) -> None:
     with begin_transaction() as session:
         device = lock_device(session, device_id)
-        row = session.execute(
-            select(Command, Alarm)
-            .join(Alarm)
-            .where(Command.id == command_id, Command.device_id == device_id)
-        ).first()
+        parameters = {"command_id": command_id, "device_id": device_id}
+        row = session.execute(SELECT_COMMAND_AND_ALARM, parameters).first()
         if device is None or row is None:
             raise NotFoundError(f"command {command_id} does not exist")
         command, alarm = row
@@ -45,21 +52,16 @@ def apply_confirmation(
 
 def finish_command(session: Session, command_id: UUID, confirmation: CommandConfirmation) -> bool:
     """Return False if the command already has a result. The device's result replaces an expiry."""
-    finished_id = session.scalar(
-        update(Command)
-        .where(
-            Command.id == command_id,
-            Command.finished_at.is_(None) | (Command.error == "device_unreachable"),
-        )
-        .values(
-            state=confirmation.state,
-            error=confirmation.error,
-            alarm_limit=confirmation.limit,
-            finished_at=get_current_time(),
-        )
-        .returning(Command.id)
+    result = execute_statement(
+        session,
+        FINISH_COMMAND,
+        command_id=command_id,
+        state=confirmation.state,
+        error=confirmation.error,
+        alarm_limit=confirmation.limit,
+        finished_at=get_current_time(),
     )
-    return finished_id is not None
+    return result.rowcount == 1
 
 
 def get_reported_alarm(

@@ -3,14 +3,13 @@
 Each function returns the alarm. Its last unconfirmed command, if any, is the one to wait for.
 """
 
-from dataclasses import asdict
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, insert, select
+from sqlalchemy import bindparam, func, insert, select
 from sqlalchemy.orm import Session
 
 from bellwren.alarms.models import Alarm
-from bellwren.alarms.record import AlarmRecord, save_alarm, to_inactive
+from bellwren.alarms.record import AlarmRecord, save_alarm, to_column_values, to_inactive
 from bellwren.commands.errors import RequestRejectedError
 from bellwren.commands.models import IS_UNCONFIRMED, Command, CommandOperation, CommandPayload
 from bellwren.commands.payloads import (
@@ -27,7 +26,14 @@ from bellwren.commands.queries import (
 )
 from bellwren.commands.transitions import fail_commands
 from bellwren.connections.service import ActiveConnection
+from bellwren.database import execute_statement
 from bellwren.settings import get_settings
+
+INSERT_ALARM = insert(Alarm)
+INSERT_COMMAND = insert(Command)
+COUNT_UNCONFIRMED_COMMANDS = select(func.count()).where(
+    Command.connection_id == bindparam("connection_id"), IS_UNCONFIRMED
+)
 
 
 def queue_create(
@@ -38,7 +44,7 @@ def queue_create(
     # Some assistants send one request twice.
     if identical_alarm := find_identical_alarm(session, connection.id, alarm):
         return identical_alarm
-    session.execute(insert(Alarm).values(**asdict(alarm), connection_id=connection.id))
+    execute_statement(session, INSERT_ALARM, connection_id=connection.id, **to_column_values(alarm))
     return queue_command(session, connection, TrackedAlarm(alarm), "create", payload)
 
 
@@ -102,23 +108,21 @@ def queue_command(
         check_unconfirmed_count(session, connection.id)
 
     command = UnconfirmedCommand(uuid4(), op, payload)
-    session.execute(
-        insert(Command).values(
-            **asdict(command),
-            device_id=connection.device_id,
-            connection_id=connection.id,
-            alarm_id=alarm.stored.id,
-        )
+    execute_statement(
+        session,
+        INSERT_COMMAND,
+        **vars(command),
+        device_id=connection.device_id,
+        connection_id=connection.id,
+        alarm_id=alarm.stored.id,
     )
     return TrackedAlarm(alarm.stored, [*commands, command])
 
 
 def check_unconfirmed_count(session: Session, connection_id: UUID) -> None:
     max_count = get_settings().max_unconfirmed_commands
-    count_commands = select(func.count()).where(
-        Command.connection_id == connection_id, IS_UNCONFIRMED
-    )
-    if session.execute(count_commands).scalar_one() >= max_count:
+    result = execute_statement(session, COUNT_UNCONFIRMED_COMMANDS, connection_id=connection_id)
+    if result.scalar_one() >= max_count:
         raise RequestRejectedError(
             "rate_limited",
             f"The request was not accepted: the phone has yet to confirm {max_count} earlier "

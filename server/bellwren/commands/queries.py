@@ -9,7 +9,7 @@ from sqlalchemy import bindparam, case, select
 from sqlalchemy.orm import Session
 
 from bellwren.alarms.models import Alarm, FailReason
-from bellwren.alarms.record import RECORD_COLUMNS, AlarmRecord, to_failed
+from bellwren.alarms.record import RECORD_COLUMNS, AlarmRecord, to_column_values, to_failed
 from bellwren.commands.errors import AlarmNotFoundError
 from bellwren.commands.models import (
     IS_EXPIRED,
@@ -20,7 +20,7 @@ from bellwren.commands.models import (
     CommandPayload,
 )
 from bellwren.commands.payloads import apply_payload
-from bellwren.database import fetch_rows
+from bellwren.database import execute_statement, fetch_rows
 
 
 @dataclass(frozen=True)
@@ -74,6 +74,14 @@ SELECT_ALARMS = (
 )
 SELECT_ALARM_BY_ID = SELECT_ALARMS.where(Alarm.id == bindparam("alarm_id"))
 SELECT_UNDELETED_ALARMS = SELECT_ALARMS.where(Alarm.deleted_at.is_(None))
+SELECT_ALARMS_BY_VALUES = SELECT_UNDELETED_ALARMS.where(
+    Alarm.hour == bindparam("hour"),
+    Alarm.minute == bindparam("minute"),
+    Alarm.date.is_not_distinct_from(bindparam("date")),
+    Alarm.repeat_days == bindparam("repeat_days"),
+    Alarm.kind == bindparam("kind"),
+    Alarm.label == bindparam("label"),
+)
 
 SELECT_OUTCOMES = select(
     Command.op,
@@ -108,8 +116,10 @@ def list_tracked_alarms(connection_id: UUID) -> list[TrackedAlarm]:
 
 
 def get_tracked_alarm(session: Session, connection_id: UUID, alarm_id: UUID) -> TrackedAlarm:
-    parameters = {"connection_id": connection_id, "alarm_id": alarm_id}
-    alarms = group_alarm_rows(session.execute(SELECT_ALARM_BY_ID, parameters))
+    rows = execute_statement(
+        session, SELECT_ALARM_BY_ID, connection_id=connection_id, alarm_id=alarm_id
+    )
+    alarms = group_alarm_rows(rows)
     if not alarms:
         raise AlarmNotFoundError
     return alarms[0]
@@ -119,15 +129,10 @@ def find_identical_alarm(
     session: Session, connection_id: UUID, alarm: AlarmRecord
 ) -> TrackedAlarm | None:
     """Return a pending or set alarm with the same values and no unconfirmed update or cancel."""
-    statement = SELECT_UNDELETED_ALARMS.where(
-        Alarm.hour == alarm.hour,
-        Alarm.minute == alarm.minute,
-        Alarm.date == alarm.date,
-        Alarm.repeat_days == alarm.repeat_days,
-        Alarm.kind == alarm.kind,
-        Alarm.label == alarm.label,
+    rows = execute_statement(
+        session, SELECT_ALARMS_BY_VALUES, connection_id=connection_id, **to_column_values(alarm)
     )
-    for candidate in group_alarm_rows(session.execute(statement, {"connection_id": connection_id})):
+    for candidate in group_alarm_rows(rows):
         is_unchanged = all(command.op == "create" for command in candidate.unconfirmed_commands)
         if is_unchanged and candidate.stored.status in ("pending", "set"):
             return candidate

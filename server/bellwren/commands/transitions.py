@@ -11,7 +11,7 @@ from bellwren.commands.completion import publish_after_commit
 from bellwren.commands.models import IS_UNCONFIRMED, Command, CommandError
 from bellwren.commands.schemas import CommandList
 from bellwren.connections.models import Connection
-from bellwren.database import begin_transaction
+from bellwren.database import begin_transaction, execute_statement
 from bellwren.devices.locking import lock_device
 
 ASSISTANT_NAME = (
@@ -30,8 +30,8 @@ DELIVER_COMMANDS = (
 def deliver_commands(device_id: UUID) -> CommandList:
     with begin_transaction() as session:
         lock_device(session, device_id)
-        rows = session.connection().execute(
-            DELIVER_COMMANDS, {"target_device_id": device_id, "now": get_current_time()}
+        rows = execute_statement(
+            session, DELIVER_COMMANDS, target_device_id=device_id, now=get_current_time()
         )
         return CommandList(commands=sorted(rows, key=attrgetter("sequence_number")))
 

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -11,7 +10,7 @@ from bellwren.clock import get_current_time
 from bellwren.commands.models import Command
 from bellwren.commands.transitions import fail_commands
 from bellwren.connections.models import Connection
-from bellwren.database import begin_transaction, fetch_rows
+from bellwren.database import Rows, begin_transaction, fetch_rows
 from bellwren.devices.locking import lock_device
 from bellwren.devices.models import Device
 from bellwren.devices.sockets import emit_device_event
@@ -23,6 +22,11 @@ SELECT_ACTIVE_CONNECTION = (
     select(Connection.device_id, Connection.last_seen_at, Device.time_zone)
     .join(Device)
     .where(Connection.id == bindparam("connection_id"), Connection.revoked_at.is_(None))
+)
+SELECT_DEVICE_CONNECTIONS = (
+    select(Connection.id, Connection.assistant_name, Connection.paired_at, Connection.last_seen_at)
+    .where(Connection.device_id == bindparam("device_id"), Connection.revoked_at.is_(None))
+    .order_by(Connection.paired_at)
 )
 
 
@@ -62,13 +66,8 @@ def is_connection_active(session: Session, connection_id: UUID) -> bool:
     return session.scalar(SELECT_ACTIVE_CONNECTION, {"connection_id": connection_id}) is not None
 
 
-def list_active_connections(device_id: UUID) -> Sequence[Connection]:
-    with begin_transaction() as session:
-        return session.scalars(
-            select(Connection)
-            .where(Connection.device_id == device_id, Connection.revoked_at.is_(None))
-            .order_by(Connection.paired_at)
-        ).all()
+def list_active_connections(device_id: UUID) -> Rows:
+    return fetch_rows(SELECT_DEVICE_CONNECTIONS, device_id=device_id)
 
 
 def revoke_connection(device_id: UUID, connection_id: UUID) -> None:
