@@ -38,16 +38,26 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 
 type RequestOptions = { headers: Record<string, string>; signal: AbortSignal };
 
+/**
+ * The app drops its registration on a 401 and a command's result on a 404, so a
+ * 4xx status counts only with the server's `{code, message}` body.
+ */
+function isProxyRejection(status: number, body: unknown): boolean {
+  const hasErrorCode =
+    typeof body === 'object' && body !== null && 'code' in body;
+  return status < 500 && !hasErrorCode;
+}
+
 async function sendRequest<Data>(
   secret: string | null,
   send: (
     options: RequestOptions,
-  ) => Promise<{ data?: Data; response: Response }>,
+  ) => Promise<{ data?: Data; error?: unknown; response: Response }>,
 ): Promise<Data> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
 
-  const { data, response } = await send({
+  const { data, error, response } = await send({
     headers: secret === null ? {} : { Authorization: `Bearer ${secret}` },
     signal: controller.signal,
   })
@@ -56,8 +66,10 @@ async function sendRequest<Data>(
     })
     .finally(() => clearTimeout(timer));
 
-  if (!response.ok) throw new ApiError(response.status);
-  return data as Data;
+  if (response.ok) return data as Data;
+  throw isProxyRejection(response.status, error)
+    ? new NetworkError()
+    : new ApiError(response.status);
 }
 
 export function createApiClient(serverUrl: string): ApiClient {

@@ -9,7 +9,7 @@ export class ApiError extends Error {
   }
 }
 
-/** The request failed or timed out before a complete response arrived. */
+/** The request failed or timed out without a complete response from the server. */
 export class NetworkError extends Error {
   constructor() {
     super('request failed without a complete response');

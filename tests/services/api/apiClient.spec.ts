@@ -25,6 +25,30 @@ it('rejects with the status of an error response', async () => {
   );
 });
 
+it("rejects with the status of the server's own 401", async () => {
+  const client = createClientWithFetch(async () =>
+    Response.json(
+      { code: 'unauthorized', message: 'Unauthorized' },
+      { status: 401 },
+    ),
+  );
+
+  await expect(client.listCommands('secret')).rejects.toEqual(
+    new ApiError(401),
+  );
+});
+
+it.each([401, 404])(
+  "rejects with NetworkError for a proxy's %i",
+  async (status) => {
+    const client = createClientWithFetch(
+      async () => new Response('no route', { status }),
+    );
+
+    await expect(client.listCommands('secret')).rejects.toThrow(NetworkError);
+  },
+);
+
 it('rejects with NetworkError when the response is not JSON', async () => {
   const client = createClientWithFetch(
     async () => new Response('<html>Wi-Fi login</html>'),
