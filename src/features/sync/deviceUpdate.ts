@@ -18,6 +18,8 @@ export async function sendDeviceUpdate(
   };
   if (shallow(update, sentDeviceUpdate)) return;
 
+  // The server's values are unknown if the response is lost.
+  syncStore.setState({ sentDeviceUpdate: null });
   const { pushEnabled } = await services.apiClient.updateDevice(
     deviceSecret,
     update,
