@@ -11,8 +11,9 @@ async function deleteRegistration(
   const { alarmStore, connectionStore, services, syncStore } = runtime;
   const { deviceId, isDeletionPending } = alarmStore.getState();
 
-  const wasRegistered = deviceSecret !== null || deviceId !== null;
-  if (wasRegistered && !isDeletionPending)
+  const isReinstall = deviceSecret !== null && deviceId === null;
+  const hasConnections = connectionStore.getState().connections.length > 0;
+  if ((isReinstall || hasConnections) && !isDeletionPending)
     connectionStore.setState({ needsReconnection: true });
   alarmStore.setState({ deviceId: null, commandResults: [] });
   syncStore.setState({

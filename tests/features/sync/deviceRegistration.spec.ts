@@ -35,6 +35,15 @@ it('does not ask a new user to reconnect assistants', async () => {
   expect(runtime.connectionStore.getState().needsReconnection).toBe(false);
 });
 
+it('does not ask to reconnect after restoring a backup without connections', async () => {
+  await relaunchApp();
+  await runtime.services.secureStorage.removeItem('deviceSecret');
+
+  await relaunchApp();
+
+  expect(runtime.connectionStore.getState().needsReconnection).toBe(false);
+});
+
 it('does not report an unreachable server as a crash', async () => {
   runtime.services.network.setAirplaneMode(true);
 
