@@ -28,8 +28,10 @@ export type AlarmState = {
   /** Stored with the alarms, so that losing them also ends the connections that know them. */
   deviceId: string | null;
   isDeletionPending: boolean;
-  /** While true, unknown system alarms may be the user's and are never removed. */
+  /** True until the user discards the alarms that could not be read. */
   hasUnreadableAlarms: boolean;
+  /** Their system alarms, which keep ringing. Null until reconciliation has listed them. */
+  unreadableSystemAlarmIds: string[] | null;
 };
 
 const initialState: AlarmState = {
@@ -39,6 +41,7 @@ const initialState: AlarmState = {
   deviceId: null,
   isDeletionPending: false,
   hasUnreadableAlarms: false,
+  unreadableSystemAlarmIds: [],
 };
 
 const isCommandResult = isObjectOf<CommandResult>({
@@ -53,7 +56,11 @@ export const alarmStoreDefinition: StoreDefinition<AlarmState> = {
   key: 'alarms',
   version: 1,
   initialState,
-  recoveryState: { ...initialState, hasUnreadableAlarms: true },
+  recoveryState: {
+    ...initialState,
+    hasUnreadableAlarms: true,
+    unreadableSystemAlarmIds: null,
+  },
   isValid: isObjectOf<AlarmState>({
     alarms: isArrayOf(isAlarm),
     revision: isNumber,
@@ -61,5 +68,6 @@ export const alarmStoreDefinition: StoreDefinition<AlarmState> = {
     deviceId: isNullOr(isString),
     isDeletionPending: isBoolean,
     hasUnreadableAlarms: isBoolean,
+    unreadableSystemAlarmIds: isNullOr(isArrayOf(isString)),
   }),
 };

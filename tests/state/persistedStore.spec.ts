@@ -1,3 +1,4 @@
+import { cancelAlarm } from '~/features/alarms/cancelAlarm';
 import {
   discardUnreadableAlarms,
   reconcileAlarms,
@@ -89,6 +90,18 @@ describe.each([
 
     expect(getSystemAlarms(runtime)).toHaveLength(2);
   });
+});
+
+it('cancels the copy of a new alarm while unreadable alarms are kept', async () => {
+  const runtime = await relaunchWithStoredValue('{');
+  await reconcileAlarms(runtime);
+  const unreadableSystemAlarms = getSystemAlarms(runtime);
+  const alarm = await addUserAlarm(runtime);
+  await runtime.services.alarmScheduler.schedule('interrupted-update', alarm);
+
+  await cancelAlarm(runtime, alarm.id);
+
+  expect(getSystemAlarms(runtime)).toEqual(unreadableSystemAlarms);
 });
 
 it('removes the system alarms of unreadable storage when the user discards them', async () => {

@@ -11,21 +11,23 @@ import {
 import { recordActivity } from '~/features/activity/recordActivity';
 import { saveAlarm } from '~/features/alarms/alarmRepository';
 import {
-  cancelUnknownSystemAlarms,
-  cancelReplacedSystemAlarm,
+  discardSystemAlarm,
   readAlarmPermission,
   scheduleSystemAlarm,
+  selectUnknownSystemAlarms,
 } from '~/features/alarms/systemAlarms';
 import type { SystemAlarm } from '~/services/alarmScheduler';
 import type { Runtime } from '~/state/runtime';
+
+function isIdle({ ringingSince, snoozedUntil }: SystemAlarm): boolean {
+  return ringingSince === null && snoozedUntil === null;
+}
 
 function getSystemState(
   systemAlarm?: SystemAlarm,
 ): SystemObservation['systemState'] {
   if (!systemAlarm) return 'absent';
-  const isIdle =
-    systemAlarm.ringingSince === null && systemAlarm.snoozedUntil === null;
-  return isIdle ? 'scheduled' : 'ringingOrSnoozed';
+  return isIdle(systemAlarm) ? 'scheduled' : 'ringingOrSnoozed';
 }
 
 function saveFailure(
@@ -56,7 +58,7 @@ async function rescheduleAlarm(runtime: Runtime, alarm: Alarm): Promise<void> {
   try {
     const scheduledAlarm = await scheduleSystemAlarm(runtime, alarm);
     saveAlarm(runtime, alarm.id, scheduledAlarm);
-    await cancelReplacedSystemAlarm(runtime, alarm, scheduledAlarm);
+    await discardSystemAlarm(runtime, alarm.systemAlarmId);
   } catch (error) {
     runtime.services.crashReporter.reportError(error);
     suspendAlarm(runtime, alarm, 'scheduler_error');
@@ -74,11 +76,12 @@ async function reconcileAlarm(
     case 'markElapsed':
       return saveAlarm(runtime, alarm.id, toInactiveAlarm(alarm, 'elapsed'));
     case 'markMissed':
-      return saveFailure(
+      saveFailure(
         runtime,
         toInactiveAlarm(alarm, 'elapsed'),
         'ring_time_in_past',
       );
+      return discardSystemAlarm(runtime, alarm.systemAlarmId);
     case 'remove':
       return saveAlarm(runtime, alarm.id, null);
     case 'reschedule':
@@ -88,11 +91,29 @@ async function reconcileAlarm(
   }
 }
 
+async function discardUnknownSystemAlarms(
+  runtime: Runtime,
+  systemAlarms: SystemAlarm[],
+): Promise<void> {
+  if (runtime.alarmStore.getState().unreadableSystemAlarmIds === null) {
+    runtime.alarmStore.setState({
+      unreadableSystemAlarmIds: systemAlarms.map(({ id }) => id),
+    });
+  }
+  const idleAlarms = systemAlarms.filter(isIdle);
+  for (const { id } of selectUnknownSystemAlarms(runtime, idleAlarms)) {
+    await discardSystemAlarm(runtime, id);
+  }
+}
+
 async function runReconciliation(runtime: Runtime): Promise<void> {
-  const { alarmScheduler, clock } = runtime.services;
+  const { alarmScheduler, clock, crashReporter } = runtime.services;
   const hasPermission = (await readAlarmPermission(runtime)) === 'granted';
   const systemAlarms = await alarmScheduler.list();
   runtime.systemStore.setState({ systemAlarms });
+
+  // Before rescheduling, so that a restored alarm rings even if it cannot be stored.
+  await discardUnknownSystemAlarms(runtime, systemAlarms);
 
   for (const alarm of runtime.alarmStore.getState().alarms) {
     const systemState = getSystemState(
@@ -102,9 +123,8 @@ async function runReconciliation(runtime: Runtime): Promise<void> {
       systemState,
       hasPermission,
       now: clock.getNow(),
-    });
+    }).catch(crashReporter.reportError);
   }
-  await cancelUnknownSystemAlarms(runtime);
 }
 
 /** Makes the stored alarms and the system scheduler agree. Never adds an alarm, and never rejects. */
@@ -118,6 +138,9 @@ export function reconcileAlarms(runtime: Runtime): Promise<void> {
 
 /** Removes the system alarms that were kept because storage was unreadable. */
 export function discardUnreadableAlarms(runtime: Runtime): Promise<void> {
-  runtime.alarmStore.setState({ hasUnreadableAlarms: false });
+  runtime.alarmStore.setState({
+    hasUnreadableAlarms: false,
+    unreadableSystemAlarmIds: [],
+  });
   return reconcileAlarms(runtime);
 }

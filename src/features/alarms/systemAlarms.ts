@@ -1,4 +1,5 @@
 import { type Alarm, getAlarmSettings } from '~/domain/alarm';
+import type { SystemAlarm } from '~/services/alarmScheduler';
 import type { PermissionStatus } from '~/services/types';
 import type { Runtime } from '~/state/runtime';
 
@@ -28,34 +29,39 @@ export async function scheduleSystemAlarm(
 }
 
 /** A failure is only reported, because the next reconciliation tries again. */
-export async function cancelReplacedSystemAlarm(
+export async function discardSystemAlarm(
   { services }: Runtime,
+  systemAlarmId: string | null,
+): Promise<void> {
+  if (systemAlarmId === null) return;
+  await services.alarmScheduler
+    .cancel(systemAlarmId)
+    .catch(services.crashReporter.reportError);
+}
+
+export async function cancelReplacedSystemAlarm(
+  runtime: Runtime,
   previousAlarm: Alarm | null,
   alarm: Alarm | null,
 ): Promise<void> {
-  const previousId = previousAlarm?.systemAlarmId;
-  if (
-    previousId &&
-    alarm?.systemAlarmId &&
-    alarm.systemAlarmId !== previousId
-  ) {
-    await services.alarmScheduler
-      .cancel(previousId)
-      .catch(services.crashReporter.reportError);
-  }
+  const previousId = previousAlarm?.systemAlarmId ?? null;
+  if (alarm?.systemAlarmId && alarm.systemAlarmId !== previousId)
+    await discardSystemAlarm(runtime, previousId);
 }
 
-export async function cancelUnknownSystemAlarms({
-  alarmStore,
-  services,
-}: Runtime): Promise<void> {
-  const { alarms, hasUnreadableAlarms } = alarmStore.getState();
-  if (hasUnreadableAlarms) return;
+/** Returns the `systemAlarms` that belong to neither a stored nor an unreadable alarm. */
+export function selectUnknownSystemAlarms(
+  { alarmStore }: Runtime,
+  systemAlarms: SystemAlarm[],
+): SystemAlarm[] {
+  const { alarms, unreadableSystemAlarmIds } = alarmStore.getState();
+  if (unreadableSystemAlarmIds === null) return [];
 
-  const knownIds = new Set(alarms.map((alarm) => alarm.systemAlarmId));
-  for (const { id } of await services.alarmScheduler.list()) {
-    if (!knownIds.has(id)) await services.alarmScheduler.cancel(id);
-  }
+  const knownIds = new Set([
+    ...alarms.map((alarm) => alarm.systemAlarmId),
+    ...unreadableSystemAlarmIds,
+  ]);
+  return systemAlarms.filter(({ id }) => !knownIds.has(id));
 }
 
 /** Resolves to true only if `alarm` can no longer ring. */
@@ -63,14 +69,17 @@ export async function cancelSystemAlarm(
   runtime: Runtime,
   alarm: Alarm | null,
 ): Promise<boolean> {
+  const { alarmScheduler, crashReporter } = runtime.services;
   try {
     // An interrupted create or update can leave a copy under another system id.
-    await cancelUnknownSystemAlarms(runtime);
-    if (alarm?.systemAlarmId)
-      await runtime.services.alarmScheduler.cancel(alarm.systemAlarmId);
+    const systemAlarms = await alarmScheduler.list();
+    for (const { id } of selectUnknownSystemAlarms(runtime, systemAlarms)) {
+      await alarmScheduler.cancel(id);
+    }
+    if (alarm?.systemAlarmId) await alarmScheduler.cancel(alarm.systemAlarmId);
     return true;
   } catch (error) {
-    runtime.services.crashReporter.reportError(error);
+    crashReporter.reportError(error);
     return false;
   }
 }

@@ -11,6 +11,7 @@ async function deleteLocalData(runtime: Runtime): Promise<void> {
     alarms: [],
     commandResults: [],
     hasUnreadableAlarms: false,
+    unreadableSystemAlarmIds: [],
   });
   runtime.activityStore.setState({ events: [] });
   runtime.connectionStore.setState({

@@ -71,6 +71,31 @@ it('removes a system alarm that the app does not know', async () => {
   expect(getSystemAlarms(runtime)).toEqual([]);
 });
 
+it('keeps an unknown system alarm while it is snoozed', async () => {
+  await runtime.services.alarmScheduler.schedule('unknown', buildSettings());
+
+  await snoozeAlarm(runtime, ringAlarm());
+
+  expect(getSystemAlarms(runtime)).toMatchObject([{ id: 'unknown' }]);
+});
+
+it('restores each lost alarm once while storage cannot be written', async () => {
+  await addUserAlarm(runtime, { label: 'First' });
+  await addUserAlarm(runtime, { label: 'Second' });
+  runtime.services.alarmScheduler.removeAllAlarms();
+  runtime.services.storage.set = () => {
+    throw new Error('disk full');
+  };
+
+  await reconcileAlarms(runtime);
+  await reconcileAlarms(runtime);
+
+  expect(getSystemAlarms(runtime)).toMatchObject([
+    { settings: { label: 'First' } },
+    { settings: { label: 'Second' } },
+  ]);
+});
+
 it('reschedules after a time zone change', async () => {
   const { systemAlarmId } = await addUserAlarm(runtime);
   runtime.services.clock.setTimeZone('America/Los_Angeles');
@@ -146,6 +171,15 @@ describe('a one-off alarm', () => {
       actor: 'system',
       failReason: 'ring_time_in_past',
     });
+  });
+
+  it('is removed from the system once it is missed', async () => {
+    await addUserAlarm(runtime);
+    runtime.services.clock.setTimeZone('Pacific/Auckland');
+
+    await reconcileAlarms(runtime);
+
+    expect(getSystemAlarms(runtime)).toEqual([]);
   });
 
   it("leaves the list a day after ringing only if it is an assistant's", async () => {
