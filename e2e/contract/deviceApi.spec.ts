@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Command, ReportedAlarm } from '~/services/api/types';
 
 import { expect, provideService, test as serverTest } from '../fixtures/server';

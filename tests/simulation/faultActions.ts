@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MINUTE_MS } from '~/domain/zonedTime';
 import { clearStorage } from '~dev/fakes/fakeStorage';

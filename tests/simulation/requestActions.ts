@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { AlarmChanges } from '~/domain/alarm';
 import { ALL_DAYS } from '~/domain/schedule';
@@ -8,7 +8,7 @@ import { cancelAlarm } from '~/features/alarms/cancelAlarm';
 import { createAlarm } from '~/features/alarms/createAlarm';
 import { updateAlarm } from '~/features/alarms/updateAlarm';
 import { revokeConnection } from '~/features/connections/revokeConnection';
-import { stopAlarm } from '~/features/ringing/ringingActions';
+import { snoozeAlarm, stopAlarm } from '~/features/ringing/ringingActions';
 import { deleteAllData } from '~/features/sync/deleteAllData';
 import type { Command } from '~/services/api/types';
 import { defineAction } from '~tests/simulation/action';
@@ -186,15 +186,17 @@ const userDelete = defineAction(
   },
 );
 
-const userStop = defineAction('userStop', {}, ({ runtime, services }) => {
-  for (const {
-    id,
-    ringingSince,
-  } of services.alarmScheduler.getScheduledAlarms()) {
-    if (ringingSince !== null)
-      stopAlarm(runtime, id).catch(services.crashReporter.reportError);
-  }
-});
+const userEndRinging = defineAction(
+  'userEndRinging',
+  { isSnooze: fc.boolean() },
+  ({ runtime, services }, { isSnooze }) => {
+    const endRinging = isSnooze ? snoozeAlarm : stopAlarm;
+    for (const alarm of services.alarmScheduler.getScheduledAlarms()) {
+      if (alarm.ringingSince !== null)
+        endRinging(runtime, alarm.id).catch(services.crashReporter.reportError);
+    }
+  },
+);
 
 const userRevoke = defineAction(
   'userRevoke',
@@ -230,7 +232,7 @@ export const requestAction = fc.oneof(
   { weight: 6, arbitrary: userCreate },
   { weight: 5, arbitrary: userUpdate },
   { weight: 3, arbitrary: userDelete },
-  { weight: 2, arbitrary: userStop },
+  { weight: 2, arbitrary: userEndRinging },
   { weight: 1, arbitrary: userRevoke },
   { weight: 1, arbitrary: userDeleteAllData },
 );

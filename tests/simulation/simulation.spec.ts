@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Action } from '~tests/simulation/action';
 import { faultAction, progressAction } from '~tests/simulation/faultActions';
@@ -40,8 +40,9 @@ async function stopFaults(simulation: Simulation) {
   network.setAirplaneMode(false);
   await simulation.runUntilIdle();
 
-  for (const { id, ringingSince } of alarmScheduler.getScheduledAlarms()) {
-    if (ringingSince !== null) await alarmScheduler.stop(id);
+  for (const alarm of alarmScheduler.getScheduledAlarms()) {
+    if (alarm.ringingSince !== null || alarm.snoozedUntil !== null)
+      await alarmScheduler.stop(alarm.id);
   }
   lifecycle.setForeground(true);
   await simulation.runUntilIdle();
