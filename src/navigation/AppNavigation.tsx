@@ -6,6 +6,7 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { DraftProvider } from '~/features/alarmRequest/DraftProvider';
 import { useRuntime } from '~/hooks/useRuntime';
 import { DeepLinkHandler } from '~/navigation/DeepLinkHandler';
 import { RootStack } from '~/navigation/RootStack';
@@ -30,7 +31,9 @@ export function AppNavigation({
       onReady={() => setIsReady(true)}
     >
       <BottomSheetModalProvider>
-        <RootStack initialRouteName={isOnboarded ? 'Home' : 'Onboarding'} />
+        <DraftProvider>
+          <RootStack initialRouteName={isOnboarded ? 'Home' : 'Onboarding'} />
+        </DraftProvider>
         {isReady && isOnboarded && <DeepLinkHandler />}
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '~/components/toast/ToastHost';
+import { DraftProvider } from '~/features/alarmRequest/DraftProvider';
 import { RuntimeContext } from '~/hooks/useRuntime';
 import type { RootStackParamList } from '~/navigation/types';
 import type { Runtime } from '~/state/runtime';
@@ -64,15 +65,17 @@ export async function renderScreen(
             initialState={{ routes: [...parentRoutes, { name, params }] }}
           >
             <BottomSheetModalProvider>
-              <Stack.Navigator>
-                {ROUTE_NAMES.map((routeName) => (
-                  <Stack.Screen
-                    key={routeName}
-                    name={routeName}
-                    component={routeName === name ? component : EmptyScreen}
-                  />
-                ))}
-              </Stack.Navigator>
+              <DraftProvider>
+                <Stack.Navigator>
+                  {ROUTE_NAMES.map((routeName) => (
+                    <Stack.Screen
+                      key={routeName}
+                      name={routeName}
+                      component={routeName === name ? component : EmptyScreen}
+                    />
+                  ))}
+                </Stack.Navigator>
+              </DraftProvider>
             </BottomSheetModalProvider>
           </NavigationContainer>
           <ToastHost />

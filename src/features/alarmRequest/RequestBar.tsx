@@ -1,15 +1,13 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '~/components/AppText';
 import { IconButton } from '~/components/IconButton';
 import { PressableOpacity } from '~/components/PressableOpacity';
+import { useCurrentDraft } from '~/features/alarmRequest/DraftProvider';
 import { EXAMPLE_REQUESTS } from '~/features/alarmRequest/proposalText';
-import {
-  createDraftStore,
-  type DraftStore,
-} from '~/features/alarmRequest/requestDraft';
+import type { DraftStore } from '~/features/alarmRequest/requestDraft';
 import { RequestSheet } from '~/features/alarmRequest/RequestSheet';
 import type { InputMode } from '~/features/alarmRequest/useRequestInput';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
@@ -29,12 +27,11 @@ export function RequestBar({ onListeningChange }: Props): ReactElement {
   const isLargeText = useLargeText();
   const placeholder =
     isCompact || isLargeText ? 'Wake me at 7' : EXAMPLE_REQUESTS.wake;
-  const [draftStore, setDraftStore] = useState(createDraftStore);
+  const { draftStore, resetDraft } = useCurrentDraft();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const draftText = useStore(draftStore, ({ text }) =>
     openSheet ? '' : text.trim(),
   );
-  const resetDraft = useCallback(() => setDraftStore(createDraftStore()), []);
 
   return (
     <View style={styles.bar}>

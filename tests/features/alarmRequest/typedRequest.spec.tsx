@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   enterText,
@@ -23,6 +23,18 @@ describe('a typed request', () => {
     expect(getAlarms(runtime)).toMatchObject([
       { hour: 6, minute: 30, date: '2027-01-14', kind: 'wake', status: 'set' },
     ]);
+  });
+
+  it('keeps the text after its screen is removed', async () => {
+    const { navigation } = await renderTypedRequest('gym at 7');
+
+    await act(() => navigation.reset({ routes: [{ name: 'Settings' }] }));
+    await act(() => navigation.navigate('Home'));
+
+    // The sheet's closing animation does not finish in Jest, so it still hides the screen.
+    expect(
+      screen.getByLabelText('Type a request', { includeHiddenElements: true }),
+    ).toHaveTextContent('gym at 7');
   });
 
   it('fills the field from an example', async () => {
