@@ -73,9 +73,11 @@ export function updateAlarm(
     const { alarm, failReason } = await submitAlarm(runtime, changedAlarm);
     if (!failReason) return { alarm, failReason };
 
-    const hasFailedBefore = storedAlarm.status === 'failed';
+    // `ring_time_in_past` describes the rejected settings, not the stored ones.
+    const hasNewFailReason =
+      storedAlarm.status === 'failed' && failReason !== 'ring_time_in_past';
     return {
-      alarm: hasFailedBefore
+      alarm: hasNewFailReason
         ? toFailedAlarm(storedAlarm, failReason)
         : storedAlarm,
       failReason,

@@ -101,6 +101,20 @@ it('schedules a failed alarm on a new request', async () => {
   expect(result.alarm).toMatchObject({ status: 'set', failReason: null });
 });
 
+it("keeps a failed alarm's reason when the requested date is past", async () => {
+  await addUserAlarms(runtime, 4);
+  const failedAlarm = await addUserAlarm(runtime);
+
+  const result = await updateAlarm(runtime, failedAlarm.id, {
+    date: '2027-01-12',
+  });
+
+  expect(result).toEqual({
+    alarm: failedAlarm,
+    failReason: 'ring_time_in_past',
+  });
+});
+
 it('fails with not_found for an unknown id', async () => {
   expect(await updateAlarm(runtime, 'unknown', { hour: 8 })).toEqual({
     alarm: null,
