@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { showToast } from '~/components/toast/showToast';
 import type { Connection } from '~/domain/connection';
-import { reportServerError } from '~/features/connections/reportServerError';
 import { revokeConnection } from '~/features/connections/revokeConnection';
+import { reportServerError } from '~/features/sync/reportServerError';
 import { useRuntime } from '~/hooks/useRuntime';
 
 type Revocation = {

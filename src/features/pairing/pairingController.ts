@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { reportServerError } from '~/features/connections/reportServerError';
 import {
   createSession,
   findSession,
@@ -11,6 +10,7 @@ import {
 } from '~/features/pairing/pairingSession';
 import { savedPairingDefinition } from '~/features/pairing/savedPairing';
 import { callServer, executeServerCall } from '~/features/sync/callServer';
+import { reportServerError } from '~/features/sync/reportServerError';
 import { syncWithServer } from '~/features/sync/syncWithServer';
 import type { PairingSession } from '~/services/api/types';
 import { createPersistedStore } from '~/state/persistedStore';

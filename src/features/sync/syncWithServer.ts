@@ -4,7 +4,7 @@ import { sendAlarmSnapshot } from '~/features/sync/alarmSnapshot';
 import { executeServerCall } from '~/features/sync/callServer';
 import { confirmCommands, pullCommands } from '~/features/sync/commandSync';
 import { sendDeviceUpdate } from '~/features/sync/deviceUpdate';
-import { isServerUnavailable } from '~/services/api/errors';
+import { reportServerError } from '~/features/sync/reportServerError';
 import type { Runtime } from '~/state/runtime';
 
 async function exchangeState(runtime: Runtime): Promise<void> {
@@ -18,8 +18,7 @@ async function exchangeState(runtime: Runtime): Promise<void> {
     });
   } catch (error) {
     runtime.syncStore.setState({ serverStatus: 'unreachable' });
-    if (!isServerUnavailable(error))
-      runtime.services.crashReporter.reportError(error);
+    reportServerError(runtime, error);
   }
 }
 
