@@ -1,10 +1,10 @@
 import { updateAlarm } from '~/features/alarms/updateAlarm';
+import { connectAssistant, sendCommand } from '~dev/fakes/runtimeActions';
 import {
   addAlarm,
   addFailedAlarm,
   BINS_ALARM,
   DENTIST_ALARM,
-  sendCommand,
   TRAIN_ALARM,
   WAKE_ALARM,
 } from '~dev/scenarios/sampleData';
@@ -17,7 +17,8 @@ async function addEvents(runtime: ScenarioRuntime): Promise<void> {
   clock.setTime('2027-01-10T18:05:00-05:00');
   await addAlarm(runtime, DENTIST_ALARM);
   clock.setTime('2027-01-12T09:41:00-05:00');
-  await sendCommand(runtime, 'ChatGPT', {
+  await sendCommand(runtime, {
+    connectionId: await connectAssistant(runtime, 'ChatGPT'),
     op: 'cancel',
     alarmId: DENTIST_ALARM.id,
   });

@@ -1,13 +1,12 @@
 import { updateAlarm } from '~/features/alarms/updateAlarm';
 import { revokeConnection } from '~/features/connections/revokeConnection';
+import { connectAssistant, sendCommand } from '~dev/fakes/runtimeActions';
 import {
   addAlarm,
   addFailedAlarm,
   BINS_ALARM,
-  connectAssistant,
   DENTIST_ALARM,
   type SampleAlarm,
-  sendCommand,
   TRAIN_ALARM,
   WAKE_ALARM,
 } from '~dev/scenarios/sampleData';
@@ -76,8 +75,9 @@ export const ALARM_DETAIL_SCENARIOS: Scenario[] = [
   buildScenario('cancelled', TRAIN_ALARM, {
     steps: [
       {
-        run: (runtime) =>
-          sendCommand(runtime, 'Claude', {
+        run: async (runtime) =>
+          sendCommand(runtime, {
+            connectionId: await connectAssistant(runtime, 'Claude'),
             op: 'cancel',
             alarmId: TRAIN_ALARM.id,
           }),

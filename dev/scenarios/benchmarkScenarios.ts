@@ -1,4 +1,5 @@
-import { addUserAlarms, setSubscribed } from '~dev/scenarios/sampleData';
+import { setSubscribed } from '~dev/fakes/runtimeActions';
+import { addUserAlarms } from '~dev/scenarios/sampleData';
 import type { Scenario } from '~dev/scenarios/scenario';
 
 /** The alarm-list benchmark opens the list from these. */

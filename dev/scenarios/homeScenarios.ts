@@ -1,4 +1,5 @@
 import { snoozeAlarm } from '~/features/ringing/ringingActions';
+import { connectAssistant } from '~dev/fakes/runtimeActions';
 import {
   addAlarm,
   addFailedAlarm,
@@ -6,7 +7,6 @@ import {
   addSampleAlarms,
   addUserAlarms,
   BINS_ALARM,
-  connectAssistant,
   DENTIST_ALARM,
   TRAIN_ALARM,
   WAKE_ALARM,

@@ -1,4 +1,5 @@
 import { updateAlarm } from '~/features/alarms/updateAlarm';
+import { setSubscribed } from '~dev/fakes/runtimeActions';
 import {
   addAlarm,
   addFailedAlarm,
@@ -7,7 +8,6 @@ import {
   addUserAlarms,
   BINS_ALARM,
   DENTIST_ALARM,
-  setSubscribed,
   TRAIN_ALARM,
   WAKE_ALARM,
 } from '~dev/scenarios/sampleData';

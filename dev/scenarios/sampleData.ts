@@ -1,10 +1,8 @@
 import type { AlarmSettings } from '~/domain/alarm';
 import { MINUTE_MS } from '~/domain/zonedTime';
 import { createAlarm } from '~/features/alarms/createAlarm';
-import { refreshEntitlement } from '~/features/billing/entitlement';
-import { syncWithServer } from '~/features/sync/syncWithServer';
+import { connectAssistant, sendCommand } from '~dev/fakes/runtimeActions';
 import type { ScenarioRuntime } from '~dev/scenarios/scenario';
-import type { CommandRequest } from '~dev/server/inMemoryServer';
 
 export type SampleAlarm = AlarmSettings & {
   id: string;
@@ -63,38 +61,13 @@ export function stallCalls<Service extends object>(
   Object.assign(service, { [methodName]: () => new Promise(() => {}) });
 }
 
-/** Returns the id of the assistant's connection, which it creates if absent. */
-export async function connectAssistant(
-  runtime: ScenarioRuntime,
-  assistantName: string,
-): Promise<string> {
-  const { server } = runtime.services;
-  const connection =
-    server
-      .getDevice()
-      .connections.find(
-        (candidate) => candidate.assistantName === assistantName,
-      ) ?? server.addConnection(assistantName);
-  await syncWithServer(runtime);
-  return connection.id;
-}
-
-export async function sendCommand(
-  runtime: ScenarioRuntime,
-  assistantName: string,
-  request: Omit<CommandRequest, 'connectionId'>,
-): Promise<void> {
-  const connectionId = await connectAssistant(runtime, assistantName);
-  runtime.services.server.enqueueCommand({ ...request, connectionId });
-  await syncWithServer(runtime);
-}
-
 export async function addAlarm(
   runtime: ScenarioRuntime,
   { id, assistantName, ...settings }: SampleAlarm,
 ): Promise<void> {
   if (assistantName) {
-    await sendCommand(runtime, assistantName, {
+    await sendCommand(runtime, {
+      connectionId: await connectAssistant(runtime, assistantName),
       op: 'create',
       alarmId: id,
       payload: settings,
@@ -146,12 +119,4 @@ export async function addUserAlarms(
       minute: (index % 6) * 10,
     });
   }
-}
-
-export async function setSubscribed(
-  runtime: ScenarioRuntime,
-  isSubscribed: boolean,
-): Promise<void> {
-  runtime.services.billing.setSubscribed(isSubscribed);
-  await refreshEntitlement(runtime);
 }

@@ -1,8 +1,8 @@
 import type { StoreBehavior } from '~dev/fakes/fakeBilling';
+import { setSubscribed } from '~dev/fakes/runtimeActions';
 import {
   addSampleAlarms,
   addUserAlarms,
-  setSubscribed,
   stallCalls,
 } from '~dev/scenarios/sampleData';
 import type { Scenario, ScenarioRuntime } from '~dev/scenarios/scenario';

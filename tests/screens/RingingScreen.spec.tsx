@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { reconcileAlarms } from '~/features/alarms/reconcileAlarms';
 import { RingingScreen } from '~/screens/RingingScreen';
+import { pressButton } from '~tests/support/interactions';
 import { renderScreen } from '~tests/support/renderScreen';
 import {
   addUserAlarm,
@@ -17,10 +18,6 @@ async function renderRingingAlarm(settings = {}) {
   runtime.services.alarmScheduler.ringDueAlarms();
   await reconcileAlarms(runtime);
   await renderScreen(RingingScreen, { runtime });
-}
-
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 beforeEach(() => {

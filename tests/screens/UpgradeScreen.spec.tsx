@@ -1,12 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { refreshEntitlement } from '~/features/billing/entitlement';
 import { UpgradeScreen } from '~/screens/UpgradeScreen';
 import { pressButton } from '~tests/support/interactions';
 import { renderScreen } from '~tests/support/renderScreen';
 import {
   addUserAlarms,
   createTestRuntime,
+  setSubscribed,
   type TestRuntime,
 } from '~tests/support/testRuntime';
 
@@ -25,11 +25,6 @@ function renderUpgrade() {
 
 function getLimit() {
   return runtime.settingsStore.getState().entitlement.limit;
-}
-
-async function setSubscribed(isSubscribed: boolean) {
-  runtime.services.billing.setSubscribed(isSubscribed);
-  await refreshEntitlement(runtime);
 }
 
 describe('offer', () => {
@@ -78,9 +73,9 @@ describe('offer', () => {
   });
 
   test('explains a lapsed subscription above the free limit', async () => {
-    await setSubscribed(true);
+    await setSubscribed(runtime, true);
     await addUserAlarms(runtime, 6);
-    await setSubscribed(false);
+    await setSubscribed(runtime, false);
     await renderUpgrade();
 
     expect(screen.getByText(/Your 6 alarms keep ringing/)).toBeOnTheScreen();
@@ -141,7 +136,7 @@ describe('Subscribe', () => {
   test('removes the pending notice once the purchase is approved', async () => {
     runtime.services.billing.configureStore({ purchaseOutcome: 'pending' });
     await pressButton('Subscribe');
-    await act(() => setSubscribed(true));
+    await act(() => setSubscribed(runtime, true));
 
     expect(screen.queryByText('Waiting for approval')).toBeNull();
   });
@@ -177,7 +172,7 @@ describe('Restore', () => {
 
 describe('subscriber', () => {
   beforeEach(async () => {
-    await setSubscribed(true);
+    await setSubscribed(runtime, true);
     await renderUpgrade();
   });
 

@@ -1,11 +1,12 @@
 import type { AlarmSettings } from '~/domain/alarm';
 import { findAlarm } from '~/features/alarms/alarmRepository';
 import { createAlarm } from '~/features/alarms/createAlarm';
-import { syncWithServer } from '~/features/sync/syncWithServer';
 import { createRuntime, type Runtime } from '~/state/runtime';
 import { createFakeServices, type FakeServices } from '~dev/fakes/fakeServices';
-import type { CommandRequest } from '~dev/server/inMemoryServer';
+import { sendCommand } from '~dev/fakes/runtimeActions';
 import { buildSettings } from '~tests/support/builders';
+
+export * from '~dev/fakes/runtimeActions';
 
 export type TestRuntime = Omit<Runtime, 'services'> & {
   services: FakeServices;
@@ -48,27 +49,6 @@ export function addUserAlarms(runtime: TestRuntime, count: number) {
       }),
     ),
   );
-}
-
-/** Registers the device if necessary, and returns the new connection's id. */
-export async function connectAssistant(
-  runtime: TestRuntime,
-  assistantName = 'Claude',
-) {
-  await syncWithServer(runtime);
-  const { id } = runtime.services.server.addConnection(assistantName);
-  await syncWithServer(runtime);
-  return id;
-}
-
-/** Queues a command, syncs, and returns the server's record of it. */
-export async function sendCommand(
-  runtime: TestRuntime,
-  request: CommandRequest,
-) {
-  const command = runtime.services.server.enqueueCommand(request);
-  await syncWithServer(runtime);
-  return command;
 }
 
 export async function addAssistantAlarm(

@@ -1,6 +1,5 @@
 import { cancelAlarm } from '~/features/alarms/cancelAlarm';
 import { createAlarm } from '~/features/alarms/createAlarm';
-import { refreshEntitlement } from '~/features/billing/entitlement';
 import { buildSettings } from '~tests/support/builders';
 import {
   addUserAlarm,
@@ -8,6 +7,7 @@ import {
   createTestRuntime,
   getAlarms,
   getSystemAlarms,
+  setSubscribed,
   type TestRuntime,
 } from '~tests/support/testRuntime';
 
@@ -16,11 +16,6 @@ let runtime: TestRuntime;
 beforeEach(() => {
   runtime = createTestRuntime();
 });
-
-async function setSubscribed(isSubscribed: boolean) {
-  runtime.services.billing.setSubscribed(isSubscribed);
-  await refreshEntitlement(runtime);
-}
 
 it('stores a set alarm with the id that the system accepted', async () => {
   const alarm = await addUserAlarm(runtime);
@@ -68,7 +63,7 @@ it('holds the limit under concurrent creates', async () => {
 });
 
 it('allows 100 alarms with a subscription', async () => {
-  await setSubscribed(true);
+  await setSubscribed(runtime, true);
 
   await addUserAlarms(runtime, 101);
 
@@ -81,9 +76,9 @@ it.each([
 ])(
   'with %i alarms left after a subscription lapses, a create is %s',
   async (alarmCount, expectedStatus) => {
-    await setSubscribed(true);
+    await setSubscribed(runtime, true);
     const alarms = await addUserAlarms(runtime, 7);
-    await setSubscribed(false);
+    await setSubscribed(runtime, false);
     for (const { id } of alarms.slice(alarmCount))
       await cancelAlarm(runtime, id);
 
