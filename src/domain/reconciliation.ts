@@ -3,7 +3,7 @@ import { isInPast } from '~/domain/schedule';
 import { DAY_MS, MINUTE_MS, type ZonedTime } from '~/domain/zonedTime';
 
 /** The system can fire an alarm minutes late, so a due alarm is not cancelled at once. */
-export const LATE_RING_TOLERANCE_MS = 15 * MINUTE_MS;
+const LATE_RING_TOLERANCE_MS = 15 * MINUTE_MS;
 
 export type ReconciliationAction =
   'keep' | 'markElapsed' | 'markMissed' | 'remove' | 'reschedule' | 'suspend';

@@ -5,7 +5,6 @@ export const spacing = {
   lg: 16,
   xl: 20,
   xxl: 24,
-  xxxl: 32,
 } as const;
 
 export const radius = { control: 12, card: 16, sheet: 24, pill: 999 } as const;

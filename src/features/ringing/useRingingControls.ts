@@ -10,7 +10,7 @@ type RingingControls = {
   handleSnooze: () => Promise<void>;
 };
 
-/** Has no busy state: Stop must stay available even if an earlier call never settles. */
+/** Has no busy state: a Stop during a pending Snooze is queued behind it, not dropped. */
 export function useRingingControls(systemAlarmId: string): RingingControls {
   const runtime = useRuntime();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);

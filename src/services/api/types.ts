@@ -5,7 +5,6 @@ type Schemas = components['schemas'];
 export type AlarmSnapshot = Schemas['AlarmSnapshot'];
 export type Command = Schemas['Command'];
 export type CommandConfirmation = Schemas['CommandConfirmation'];
-export type CommandPayload = Schemas['CommandPayload'];
 export type ConnectionSummary = Schemas['Connection'];
 export type DeviceCredentials = Schemas['DeviceCredentials'];
 export type DeviceRegistration = Schemas['DeviceRegistration'];
