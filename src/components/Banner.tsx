@@ -5,7 +5,7 @@ import { AppText } from '~/components/AppText';
 import { Icon, type IconName } from '~/components/Icon';
 import { type Action, TextButton } from '~/components/TextButton';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { radius, spacing, type Tone, TONES, useColors } from '~/theme';
 
 type Props = {
@@ -25,7 +25,7 @@ export function Banner({
   action,
 }: Props): ReactElement {
   const colors = useColors();
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const isCompact = useCompactWindow();
   const { foreground, background } = TONES[tone];
 
@@ -33,15 +33,15 @@ export function Banner({
     <View
       style={[
         styles.banner,
-        isLargeText ? styles.column : styles.row,
+        isFontEnlarged ? styles.column : styles.row,
         { backgroundColor: colors[background] },
       ]}
     >
-      {!isLargeText && !isCompact && <Icon name={icon} color={foreground} />}
+      {!isFontEnlarged && !isCompact && <Icon name={icon} color={foreground} />}
       <View
         accessible
         aria-live="polite"
-        style={isLargeText ? styles.columnText : styles.rowText}
+        style={isFontEnlarged ? styles.columnText : styles.rowText}
       >
         <AppText variant="label">{title}</AppText>
         {message ? (

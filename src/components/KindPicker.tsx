@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { playHaptic } from '~/components/haptics';
 import { KindOption } from '~/components/KindOption';
 import { ALARM_KINDS, type AlarmKind } from '~/domain/alarm';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { useRuntime } from '~/hooks/useRuntime';
 import { spacing } from '~/theme';
 
@@ -13,7 +13,7 @@ type Props = { kind: AlarmKind; onChange: (kind: AlarmKind) => void };
 /** Plays a preview of the instrument whenever an option is pressed. */
 export function KindPicker({ kind, onChange }: Props): ReactElement {
   const { soundPlayer } = useRuntime().services;
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
 
   useEffect(() => () => soundPlayer.stop(), [soundPlayer]);
 
@@ -24,13 +24,16 @@ export function KindPicker({ kind, onChange }: Props): ReactElement {
   }
 
   return (
-    <View role="radiogroup" style={[styles.group, !isLargeText && styles.row]}>
+    <View
+      role="radiogroup"
+      style={[styles.group, !isFontEnlarged && styles.row]}
+    >
       {ALARM_KINDS.map((optionKind) => (
         <KindOption
           key={optionKind}
           kind={optionKind}
           isSelected={optionKind === kind}
-          isFullWidth={isLargeText}
+          isFullWidth={isFontEnlarged}
           onPress={() => selectKind(optionKind)}
         />
       ))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Icon, type IconName } from '~/components/Icon';
 import { PressableOpacity } from '~/components/PressableOpacity';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { type ColorRole, spacing, type TextVariant } from '~/theme';
 
 type Props = {
@@ -29,7 +29,7 @@ export function ListRow({
   trailing,
   onPress,
 }: Props): ReactElement {
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const valueText = value ? (
     <AppText variant="callout" color="onSurfaceVariant">
       {value}
@@ -46,9 +46,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
-        {isLargeText && valueText}
+        {isFontEnlarged && valueText}
       </View>
-      {!isLargeText && valueText}
+      {!isFontEnlarged && valueText}
       {trailing ??
         (onPress && (
           <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />

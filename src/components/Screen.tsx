@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomPadding } from '~/hooks/useBottomPadding';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { createThemedStyles, spacing } from '~/theme';
 
 // An edge-to-edge Android window does not resize for the keyboard. On iOS the scroll view insets itself.
@@ -29,8 +29,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext);
   const paddingBottom = useBottomPadding();
-  const isLargeText = useLargeText();
-  const hasPinnedFooter = Boolean(footer) && isFooterPinned && !isLargeText;
+  const isFontEnlarged = useIsFontEnlarged();
+  const hasPinnedFooter = Boolean(footer) && isFooterPinned && !isFontEnlarged;
   const hasInlineFooter = Boolean(footer) && !hasPinnedFooter;
 
   return (

@@ -14,8 +14,8 @@ import { ActivityRow } from '~/features/activity/ActivityRow';
 import { useAlarms } from '~/features/alarms/useAlarms';
 import { Character } from '~/features/room/character/Character';
 import { useBottomPadding } from '~/hooks/useBottomPadding';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
-import { useNow } from '~/hooks/useNow';
 import { useRuntime } from '~/hooks/useRuntime';
 import type { ScreenProps } from '~/navigation/types';
 import { createThemedStyles, spacing } from '~/theme';
@@ -26,7 +26,7 @@ export function ActivityScreen({
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const is24Hour = useIs24Hour();
-  const now = useNow();
+  const now = useCurrentTime();
   const { events } = useStore(useRuntime().activityStore);
   const alarmIds = new Set(useAlarms().map(({ id }) => id));
 

@@ -16,7 +16,7 @@ import { UpgradeHeader } from '~/features/billing/UpgradeHeader';
 import { UpgradeNotices } from '~/features/billing/UpgradeNotices';
 import { useBillingActions } from '~/features/billing/useBillingActions';
 import { type OfferState, useOffer } from '~/features/billing/useOffer';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { useRuntime } from '~/hooks/useRuntime';
 import { spacing } from '~/theme';
 
@@ -33,7 +33,7 @@ export function UpgradeScreen(): ReactElement {
   const activeAlarmCount = countActiveAlarms(useAlarms());
   const { offer, reloadOffer } = useOffer();
   const { isAwaitingApproval, runAction, runningAction } = useBillingActions();
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const { isPro } = entitlement;
   const canPurchase =
     offer.status === 'available' || offer.status === 'loading';
@@ -62,7 +62,7 @@ export function UpgradeScreen(): ReactElement {
         activeAlarmCount={activeAlarmCount}
         entitlement={entitlement}
       />
-      <View style={[styles.plans, !isLargeText && styles.row]}>
+      <View style={[styles.plans, !isFontEnlarged && styles.row]}>
         <PlanCard
           name="Free"
           limit={FREE_ALARM_LIMIT}

@@ -15,7 +15,7 @@ import {
   describeActivitySchedule,
   isRemoval,
 } from '~/features/activity/activityText';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { spacing } from '~/theme';
 
 type Props = {
@@ -33,7 +33,7 @@ export function ActivityRow({
   onPress,
 }: Props): ReactElement {
   const { occurredAt, settings } = event;
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const failureText = describeActivityFailure(event);
 
   const icon = failureText ? (
@@ -43,7 +43,7 @@ export function ActivityRow({
   );
   const content = (
     <>
-      {!isLargeText && icon}
+      {!isFontEnlarged && icon}
       <View style={styles.text}>
         <AppText variant="caption" color="onSurfaceVariant">
           {formatTime(toWallTime({ ...now, instant: occurredAt }), is24Hour)}

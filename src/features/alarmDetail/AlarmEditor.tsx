@@ -28,10 +28,10 @@ import { useDiscardConfirmation } from '~/features/alarmDetail/useDiscardConfirm
 import { SnoozeBanner } from '~/features/alarms/components/SnoozeBanner';
 import { useAlarmActions } from '~/features/alarms/useAlarmActions';
 import { useDisplayStatus } from '~/features/alarms/useDisplayStatus';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 
 export function AlarmEditor({ alarm }: { alarm: Alarm }): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const status = useDisplayStatus(alarm);
   const { saveChanges, deleteAlarm } = useAlarmActions(alarm);
   // Only edited fields are state, so the others follow an assistant's changes.

@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { DatePicker } from '~/components/DatePicker';
 import { ListRow } from '~/components/ListRow';
 import { capitalizeText, formatDay } from '~/domain/dateFormat';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 
 type Props = { date: string; onChange: (date: string) => void };
 
 export function DateRow({ date, onChange }: Props): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (

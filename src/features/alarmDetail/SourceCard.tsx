@@ -7,14 +7,14 @@ import type { Alarm } from '~/domain/alarm';
 import { formatDateTime } from '~/domain/dateFormat';
 import { describeSource } from '~/features/alarms/alarmText';
 import { useDisplayStatus } from '~/features/alarms/useDisplayStatus';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
-import { useLargeText } from '~/hooks/useLargeText';
-import { useNow } from '~/hooks/useNow';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 
 export function SourceCard({ alarm }: { alarm: Alarm }): ReactElement {
-  const now = useNow();
+  const now = useCurrentTime();
   const is24Hour = useIs24Hour();
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const status = useDisplayStatus(alarm);
   const badge = <StatusBadge status={status} />;
   const assistantIcon = alarm.connectionId ? 'sparkles' : 'unlink';
@@ -25,9 +25,9 @@ export function SourceCard({ alarm }: { alarm: Alarm }): ReactElement {
         icon={alarm.source === 'user' ? 'person' : assistantIcon}
         title={describeSource(alarm)}
         subtitle={formatDateTime(alarm.createdAt, now, is24Hour)}
-        trailing={!isLargeText && badge}
+        trailing={!isFontEnlarged && badge}
       />
-      {isLargeText && <ListRow title="Status" trailing={badge} />}
+      {isFontEnlarged && <ListRow title="Status" trailing={badge} />}
     </ListGroup>
   );
 }

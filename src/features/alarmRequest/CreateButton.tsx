@@ -14,8 +14,8 @@ import { useCreateBlocker } from '~/features/alarmRequest/useCreateBlocker';
 import { useDraftReading } from '~/features/alarmRequest/useDraftReading';
 import { FAIL_REASON_TEXT } from '~/features/alarms/failReasonText';
 import { useBottomPadding } from '~/hooks/useBottomPadding';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
-import { useNow } from '~/hooks/useNow';
 import { useRuntime } from '~/hooks/useRuntime';
 import { spacing } from '~/theme';
 
@@ -23,7 +23,7 @@ type Props = { draftStore: DraftStore; onCreate: () => void };
 
 export function CreateButton({ draftStore, onCreate }: Props): ReactElement {
   const runtime = useRuntime();
-  const now = useNow();
+  const now = useCurrentTime();
   const is24Hour = useIs24Hour();
   const paddingBottom = useBottomPadding();
   const { dismiss } = useBottomSheetModal();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText } from '~/components/AppText';
-import { useReduceMotion } from '~/hooks/useReduceMotion';
+import { useIsMotionReduced } from '~/hooks/useIsMotionReduced';
 import { createThemedStyles, radius, spacing } from '~/theme';
 
 const BAR_HEIGHTS = [10, 18, 26, 16, 10];
@@ -24,7 +24,7 @@ export function ListeningStatus({
   isExpanded: boolean;
 }): ReactElement {
   const styles = useStyles();
-  const isAnimated = !useReduceMotion();
+  const isAnimated = !useIsMotionReduced();
   const scale = isExpanded ? 2.5 : 1;
 
   return (

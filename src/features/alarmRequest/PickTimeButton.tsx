@@ -5,15 +5,15 @@ import { Button } from '~/components/Button';
 import { TimePicker } from '~/components/TimePicker';
 import { toWallTime } from '~/domain/zonedTime';
 import { appendTime } from '~/features/alarmRequest/requestDraft';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
-import { useNow } from '~/hooks/useNow';
 
 type Props = { text: string; onChangeText: (text: string) => void };
 
 export function PickTimeButton({ text, onChangeText }: Props): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const is24Hour = useIs24Hour();
-  const nextHour = (toWallTime(useNow()).hour + 1) % 24;
+  const nextHour = (toWallTime(useCurrentTime()).hour + 1) % 24;
 
   function openPicker(): void {
     Keyboard.dismiss();

@@ -8,7 +8,7 @@ import type { AlarmProposal } from '~/domain/parser/types';
 import { formatSchedule } from '~/domain/scheduleFormat';
 import { findOtherDate } from '~/features/alarmRequest/otherReadings';
 import { describeOtherDate } from '~/features/alarmRequest/proposalText';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { spacing } from '~/theme';
 
 type Props = {
@@ -24,7 +24,7 @@ export function ProposalDate({
   onChange,
 }: Props): ReactElement | null {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const now = useNow();
+  const now = useCurrentTime();
   if (!settings.date) return null;
   const dateText = formatSchedule(settings, now);
   const otherDate = findOtherDate(proposal, settings);

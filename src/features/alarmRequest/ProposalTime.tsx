@@ -17,8 +17,8 @@ import {
   REJECTION_TEXT,
 } from '~/features/alarmRequest/proposalText';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
-import { useNow } from '~/hooks/useNow';
 import { spacing } from '~/theme';
 
 type Props = {
@@ -35,7 +35,7 @@ export function ProposalTime({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isCompact = useCompactWindow();
   const is24Hour = useIs24Hour();
-  const firstRing = describeFirstRing(settings, useNow());
+  const firstRing = describeFirstRing(settings, useCurrentTime());
   const caption = firstRing ?? REJECTION_TEXT.past_date.title;
   const otherMeridiem = findOtherMeridiem(proposal, settings);
 

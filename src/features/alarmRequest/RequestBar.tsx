@@ -11,7 +11,7 @@ import type { DraftStore } from '~/features/alarmRequest/requestDraft';
 import { RequestSheet } from '~/features/alarmRequest/RequestSheet';
 import type { InputMode } from '~/features/alarmRequest/useRequestInput';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { createThemedStyles, radius, spacing } from '~/theme';
 
 const BAR_HEIGHT = 56;
@@ -24,9 +24,9 @@ type OpenSheet = { initialMode: InputMode; draftStore: DraftStore };
 export function RequestBar({ onListeningChange }: Props): ReactElement {
   const styles = useStyles();
   const isCompact = useCompactWindow();
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const placeholder =
-    isCompact || isLargeText ? 'Wake me at 7' : EXAMPLE_REQUESTS.wake;
+    isCompact || isFontEnlarged ? 'Wake me at 7' : EXAMPLE_REQUESTS.wake;
   const { draftStore, resetDraft } = useCurrentDraft();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const draftText = useStore(draftStore, ({ text }) =>

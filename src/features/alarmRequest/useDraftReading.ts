@@ -6,13 +6,13 @@ import {
   type DraftStore,
   readDraft,
 } from '~/features/alarmRequest/requestDraft';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 
 // With `now` rounded down to the minute, "in 1 minute" could ring after a second.
 const CLOCK_RESOLUTION_MS = 1000;
 
 export function useDraftReading(store: DraftStore): DraftReading {
   const draft = useStore(store);
-  const now = useNow(CLOCK_RESOLUTION_MS);
+  const now = useCurrentTime(CLOCK_RESOLUTION_MS);
   return useMemo(() => readDraft(draft, now), [draft, now]);
 }

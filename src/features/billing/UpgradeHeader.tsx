@@ -13,7 +13,7 @@ import {
   type CharacterPose,
 } from '~/features/room/character/Character';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 
 type Props = { activeAlarmCount: number; entitlement: Entitlement };
 
@@ -50,7 +50,7 @@ function getHeaderContent(
 }
 
 export function UpgradeHeader(props: Props): ReactElement {
-  const { pose, title, message } = getHeaderContent(props, useNow());
+  const { pose, title, message } = getHeaderContent(props, useCurrentTime());
   const size = useCompactWindow() ? 88 : 170;
   return (
     <MessageState

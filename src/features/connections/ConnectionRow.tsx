@@ -8,8 +8,8 @@ import type { Connection } from '~/domain/connection';
 import { formatMonthDay, formatTimeAgo } from '~/domain/dateFormat';
 import { useRevocation } from '~/features/connections/useRevocation';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
-import { useLargeText } from '~/hooks/useLargeText';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { spacing } from '~/theme';
 
 export function ConnectionRow({
@@ -18,15 +18,17 @@ export function ConnectionRow({
   connection: Connection;
 }): ReactElement {
   const { assistantName, lastSeenAt, pairedAt } = connection;
-  const now = useNow();
+  const now = useCurrentTime();
   const isCompact = useCompactWindow();
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const { isRevoking, requestRevocation } = useRevocation(connection);
 
   return (
-    <View style={[styles.container, isLargeText ? styles.column : styles.row]}>
-      {!isCompact && !isLargeText && <IconTile icon="sparkles" />}
-      <View accessible style={!isLargeText && styles.rowText}>
+    <View
+      style={[styles.container, isFontEnlarged ? styles.column : styles.row]}
+    >
+      {!isCompact && !isFontEnlarged && <IconTile icon="sparkles" />}
+      <View accessible style={!isFontEnlarged && styles.rowText}>
         <AppText variant="bodyStrong">{assistantName}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
           Paired {formatMonthDay(pairedAt, now)}

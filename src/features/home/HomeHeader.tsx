@@ -11,7 +11,7 @@ import { toWallTime } from '~/domain/zonedTime';
 import { AlarmCounter } from '~/features/home/AlarmCounter';
 import { useUpcomingRings } from '~/features/home/useUpcomingRings';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { spacing } from '~/theme';
 
 export function HomeHeader({
@@ -22,7 +22,7 @@ export function HomeHeader({
   const navigation = useNavigation();
   const paddingTop = Math.max(useSafeAreaInsets().top + spacing.sm, spacing.lg);
   const titleVariant = useCompactWindow() ? 'title' : 'largeTitle';
-  const now = useNow();
+  const now = useCurrentTime();
   // A pending alarm is not promised until the system accepts it.
   const nextRing = useUpcomingRings().find(
     ({ alarm }) => alarm.status === 'set',

@@ -9,8 +9,8 @@ import { Icon } from '~/components/Icon';
 import { PressableOpacity } from '~/components/PressableOpacity';
 import type { Alarm } from '~/domain/alarm';
 import { summarizeActivity } from '~/features/home/activitySummary';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
-import { useNow } from '~/hooks/useNow';
 import { useRuntime } from '~/hooks/useRuntime';
 import { spacing } from '~/theme';
 
@@ -27,7 +27,7 @@ export function LatestActivityRow({
   alarms: Alarm[];
 }): ReactElement {
   const navigation = useNavigation();
-  const now = useNow();
+  const now = useCurrentTime();
   const is24Hour = useIs24Hour();
   const latestEvent = useStore(
     useRuntime().activityStore,

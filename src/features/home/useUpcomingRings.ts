@@ -6,7 +6,7 @@ import {
   listUpcomingRings,
   type UpcomingRing,
 } from '~/features/home/upcomingRings';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { useRuntime } from '~/hooks/useRuntime';
 
 export function useUpcomingRings(): UpcomingRing[] {
@@ -15,7 +15,7 @@ export function useUpcomingRings(): UpcomingRing[] {
     useRuntime().systemStore,
     (state) => state.systemAlarms,
   );
-  const now = useNow();
+  const now = useCurrentTime();
   return useMemo(
     () => listUpcomingRings(alarms, systemAlarms, now),
     [alarms, systemAlarms, now],

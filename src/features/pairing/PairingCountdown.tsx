@@ -6,7 +6,7 @@ import { formatCount } from '~/domain/dateFormat';
 import { formatCountdown } from '~/domain/durationFormat';
 import { MINUTE_MS } from '~/domain/zonedTime';
 import { PAIRING_LIFETIME_MS } from '~/features/pairing/pairingSession';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { createThemedStyles, radius, spacing } from '~/theme';
 
 const TICK_INTERVAL_MS = 1000;
@@ -17,7 +17,7 @@ export function PairingCountdown({
   deadline: number;
 }): ReactElement {
   const styles = useStyles();
-  const { instant } = useNow(TICK_INTERVAL_MS);
+  const { instant } = useCurrentTime(TICK_INTERVAL_MS);
   const remainingMs = Math.min(
     Math.max(deadline - instant, 0),
     PAIRING_LIFETIME_MS,

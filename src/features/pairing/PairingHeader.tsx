@@ -9,7 +9,7 @@ import {
   type CharacterPose,
 } from '~/features/room/character/Character';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 
 type Props = Pick<PairingState, 'session' | 'status'> & {
   /** True if the header is the screen's only content. */
@@ -76,7 +76,7 @@ export function PairingHeader(props: Props): ReactElement {
   const { isExpanded } = props;
   const { pose, title, message } = getHeaderContent(props);
   const isCompact = useCompactWindow();
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const sizes = isExpanded
     ? { regular: 190, compact: 140 }
     : { regular: 130, compact: 72 };
@@ -90,7 +90,7 @@ export function PairingHeader(props: Props): ReactElement {
       illustration={
         <Character
           pose={pose}
-          size={isCompact || isLargeText ? sizes.compact : sizes.regular}
+          size={isCompact || isFontEnlarged ? sizes.compact : sizes.regular}
         />
       }
       title={title}

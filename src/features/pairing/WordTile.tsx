@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '~/components/AppText';
 import { Card } from '~/components/Card';
 import { useCompactWindow } from '~/hooks/useCompactWindow';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { createThemedStyles, radius, spacing } from '~/theme';
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
 
 export function WordTile({ word, position }: Props): ReactElement {
   const styles = useStyles();
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const variant = useCompactWindow() ? 'heading' : 'title';
   const isMatchWord = position === undefined;
 
@@ -23,7 +23,7 @@ export function WordTile({ word, position }: Props): ReactElement {
     <Card
       style={[
         styles.tile,
-        isLargeText && styles.fullWidthTile,
+        isFontEnlarged && styles.fullWidthTile,
         isMatchWord && styles.matchTile,
       ]}
     >

@@ -1,7 +1,7 @@
 import { toWallTime } from '~/domain/zonedTime';
 import { getLighting, type Lighting } from '~/features/room/lighting';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 
 export function useLighting(): Lighting {
-  return getLighting(toWallTime(useNow()).hour);
+  return getLighting(toWallTime(useCurrentTime()).hour);
 }

@@ -7,12 +7,12 @@ import { AlarmBanners } from '~/features/alarms/components/AlarmBanners';
 import { AlarmRow } from '~/features/alarms/components/AlarmRow';
 import { EmptyAlarmList } from '~/features/alarms/components/EmptyAlarmList';
 import { useAlarms } from '~/features/alarms/useAlarms';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { spacing } from '~/theme';
 
 export function AlarmList(): ReactElement {
   const alarms = useAlarms();
-  const now = useNow();
+  const now = useCurrentTime();
   const sortedAlarms = useMemo(
     () => sortByNextRingTime(alarms, now),
     [alarms, now],

@@ -11,7 +11,7 @@ import { SwipeToDelete } from '~/features/alarms/components/SwipeToDelete';
 import { useAlarmActions } from '~/features/alarms/useAlarmActions';
 import { useAlarmPermission } from '~/features/alarms/useAlarmPermission';
 import { useDisplayStatus } from '~/features/alarms/useDisplayStatus';
-import { useLargeText } from '~/hooks/useLargeText';
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import { createThemedStyles, radius, spacing } from '~/theme';
 
 type Props = {
@@ -29,7 +29,7 @@ export const AlarmRow = memo(function AlarmRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isLargeText = useLargeText();
+  const isFontEnlarged = useIsFontEnlarged();
   const { saveChanges, deleteAlarm } = useAlarmActions(alarm);
   const status = useDisplayStatus(alarm);
   const { permission } = useAlarmPermission();
@@ -58,7 +58,7 @@ export const AlarmRow = memo(function AlarmRow({
           isSwipingRef.current = isSwiping;
         }}
       >
-        <View style={!isLargeText && styles.row}>
+        <View style={!isFontEnlarged && styles.row}>
           <AlarmSummary
             alarm={alarm}
             caption={caption}
@@ -66,7 +66,9 @@ export const AlarmRow = memo(function AlarmRow({
             onPress={openAlarm}
             onDelete={deleteAlarm}
           />
-          <View style={isLargeText ? styles.controlRow : styles.controlColumn}>
+          <View
+            style={isFontEnlarged ? styles.controlRow : styles.controlColumn}
+          >
             {status !== 'failed' && (
               <AlarmSwitch
                 alarm={alarm}

@@ -12,7 +12,7 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 
-import { useReduceMotion } from '~/hooks/useReduceMotion';
+import { useIsMotionReduced } from '~/hooks/useIsMotionReduced';
 
 export type AnimationClock = {
   /** Unix time in seconds, updated on every frame while `isRunning`. */
@@ -40,7 +40,7 @@ function useIsScreenFocused(): boolean {
 
 export function useAnimationClock(isPaused = false): AnimationClock {
   const isFocused = useIsScreenFocused();
-  const isMotionReduced = useReduceMotion();
+  const isMotionReduced = useIsMotionReduced();
   const isRunning = isFocused && !isPaused && !isMotionReduced;
   const seconds = useSharedValue(() => Date.now() / 1000);
 

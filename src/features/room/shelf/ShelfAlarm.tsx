@@ -17,8 +17,8 @@ import { ALARM_OBJECTS } from '~/features/room/shelf/shelfArtwork';
 import { formatShelfCaption } from '~/features/room/shelf/shelfCaption';
 import { ShelfTag } from '~/features/room/shelf/ShelfTag';
 import { ShelfTime } from '~/features/room/shelf/ShelfTime';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { useIs24Hour } from '~/hooks/useIs24Hour';
-import { useNow } from '~/hooks/useNow';
 import { fontFamilies } from '~/theme';
 
 const CAPTION_BOUNDS = { x: -54, y: 13, width: 108, height: 22 };
@@ -31,7 +31,7 @@ export function ShelfAlarm({
   onPress,
 }: Props): ReactElement {
   const { scale } = use(CoordinateSystemContext);
-  const now = useNow();
+  const now = useCurrentTime();
   const is24Hour = useIs24Hour();
   const snoozedUntil = useSnoozedUntil(alarm);
   const status = snoozedUntil === null ? alarm.status : 'snoozed';

@@ -14,7 +14,7 @@ import {
   useBoundsStyle,
   useInnerCoordinateSystem,
 } from '~/features/room/drawing/coordinateSystem';
-import { useReduceMotion } from '~/hooks/useReduceMotion';
+import { useIsMotionReduced } from '~/hooks/useIsMotionReduced';
 
 export const SLOT_WIDTH = 112;
 
@@ -37,7 +37,7 @@ type Props = {
 /** Drops onto the shelf when new, slides when `x` changes and fades out when unmounted. */
 export function ShelfSlot({ x, isNew, children }: Props): ReactElement {
   const { y: dropHeight } = use(CoordinateSystemContext);
-  const isMotionReduced = useReduceMotion();
+  const isMotionReduced = useIsMotionReduced();
   const dropProgress = useSharedValue(isNew && !isMotionReduced ? 0 : 1);
   const boundsStyle = useBoundsStyle({ ...SLOT_BOUNDS, x: SLOT_BOUNDS.x + x });
 

@@ -1,16 +1,16 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '~/domain/zonedTime';
-import { useNow } from '~/hooks/useNow';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { RuntimeContext } from '~/hooks/useRuntime';
 import { createTestRuntime } from '~tests/support/testRuntime';
 
 const MINUTE_START = Date.parse('2027-01-13T14:20:00-05:00');
 
-async function renderUseNow() {
+async function renderUseCurrentTime() {
   const runtime = createTestRuntime();
   runtime.services.clock.setTime('2027-01-13T14:20:45-05:00');
-  const { result } = await renderHook(() => useNow(), {
+  const { result } = await renderHook(() => useCurrentTime(), {
     wrapper: ({ children }) => (
       <RuntimeContext value={runtime}>{children}</RuntimeContext>
     ),
@@ -22,7 +22,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('updates at the start of the next minute', async () => {
-  const { clock, result } = await renderUseNow();
+  const { clock, result } = await renderUseCurrentTime();
 
   clock.advanceBy(15_000);
   await act(() => jest.advanceTimersByTime(15_000));
@@ -31,7 +31,7 @@ it('updates at the start of the next minute', async () => {
 });
 
 it('updates the instant and time zone on return to the foreground', async () => {
-  const { clock, lifecycle, result } = await renderUseNow();
+  const { clock, lifecycle, result } = await renderUseCurrentTime();
 
   clock.advanceBy(HOUR_MS);
   clock.setTimeZone('Europe/London');

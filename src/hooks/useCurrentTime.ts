@@ -4,7 +4,7 @@ import { MINUTE_MS, type ZonedTime } from '~/domain/zonedTime';
 import { useRuntime } from '~/hooks/useRuntime';
 
 /** Returns the current time rounded down to `intervalMs`, and renders when it changes. */
-export function useNow(intervalMs: number = MINUTE_MS): ZonedTime {
+export function useCurrentTime(intervalMs: number = MINUTE_MS): ZonedTime {
   const { clock, lifecycle } = useRuntime().services;
 
   const subscribe = useCallback(

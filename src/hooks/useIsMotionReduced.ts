@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Follows changes to the setting. Reanimated's hook only reports its value at launch. */
-export function useReduceMotion(): boolean {
+export function useIsMotionReduced(): boolean {
   const [isEnabled, setIsEnabled] = useState(useReducedMotion());
 
   useEffect(() => {
