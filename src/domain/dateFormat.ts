@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+import { capitalizeText, formatCount } from '~/domain/textFormat';
 import { formatTime } from '~/domain/timeFormat';
 import {
   DAY_MS,
@@ -15,15 +16,6 @@ const NAMES_BY_DAY_OFFSET = new Map([
   [0, 'today'],
   [1, 'tomorrow'],
 ]);
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** Returns "1 alarm" or "2 alarms". */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 function findRelativeDayName(date: string, now: ZonedTime): string | undefined {
   const dayOffset =

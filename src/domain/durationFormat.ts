@@ -1,4 +1,4 @@
-import { formatCount } from '~/domain/dateFormat';
+import { formatCount } from '~/domain/textFormat';
 import { MINUTE_MS } from '~/domain/zonedTime';
 
 /** Rounds up to a minute and returns "45 min", "16 h 10 min" or "2 days 3 h". */

@@ -1,5 +1,6 @@
 import type { AlarmKind, AlarmSchedule, AlarmSettings } from '~/domain/alarm';
-import { capitalizeText, formatDay } from '~/domain/dateFormat';
+import { formatDay } from '~/domain/dateFormat';
+import { capitalizeText } from '~/domain/textFormat';
 import { toWallTime, type ZonedTime } from '~/domain/zonedTime';
 
 const MIN_RANGE_LENGTH = 3;

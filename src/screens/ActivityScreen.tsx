@@ -5,7 +5,8 @@ import { useStore } from 'zustand';
 import { ListGroup } from '~/components/ListGroup';
 import { MessageState } from '~/components/MessageState';
 import { Section } from '~/components/Section';
-import { capitalizeText, formatDay } from '~/domain/dateFormat';
+import { formatDay } from '~/domain/dateFormat';
+import { capitalizeText } from '~/domain/textFormat';
 import {
   type ActivityDay,
   groupEventsByDay,

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { DatePicker } from '~/components/DatePicker';
 import { ListRow } from '~/components/ListRow';
-import { capitalizeText, formatDay } from '~/domain/dateFormat';
+import { formatDay } from '~/domain/dateFormat';
+import { capitalizeText } from '~/domain/textFormat';
 import { useCurrentTime } from '~/hooks/useCurrentTime';
 
 type Props = { date: string; onChange: (date: string) => void };

@@ -1,4 +1,4 @@
-import { formatCount } from '~/domain/dateFormat';
+import { formatCount } from '~/domain/textFormat';
 import type { DiagnosticCheck } from '~/features/diagnostics/diagnosticCheck';
 import type { ConnectionState } from '~/state/connectionStore';
 import type { SyncState } from '~/state/syncStore';

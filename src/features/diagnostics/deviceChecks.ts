@@ -1,4 +1,4 @@
-import { formatCount } from '~/domain/dateFormat';
+import { formatCount } from '~/domain/textFormat';
 import type { DiagnosticCheck } from '~/features/diagnostics/diagnosticCheck';
 import type { DeviceMeasurements } from '~/features/diagnostics/measureDevice';
 import type { AppConfig } from '~/services';

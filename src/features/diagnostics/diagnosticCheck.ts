@@ -1,4 +1,4 @@
-import { formatCount } from '~/domain/dateFormat';
+import { formatCount } from '~/domain/textFormat';
 
 export type FixAction =
   | 'openAlarmList'

@@ -1,10 +1,7 @@
 import type { ActivityEvent } from '~/domain/activity';
 import type { Alarm } from '~/domain/alarm';
-import {
-  capitalizeText,
-  formatCount,
-  formatTimeAgo,
-} from '~/domain/dateFormat';
+import { formatTimeAgo } from '~/domain/dateFormat';
+import { capitalizeText, formatCount } from '~/domain/textFormat';
 import { formatTime } from '~/domain/timeFormat';
 import type { ZonedTime } from '~/domain/zonedTime';
 import { describeActivityEvent } from '~/features/activity/activityText';

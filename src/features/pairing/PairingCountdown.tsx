@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/AppText';
-import { formatCount } from '~/domain/dateFormat';
 import { formatCountdown } from '~/domain/durationFormat';
+import { formatCount } from '~/domain/textFormat';
 import { MINUTE_MS } from '~/domain/zonedTime';
 import { PAIRING_LIFETIME_MS } from '~/features/pairing/pairingSession';
 import { useCurrentTime } from '~/hooks/useCurrentTime';

@@ -1,7 +1,7 @@
 import type { AlarmSchedule } from '~/domain/alarm';
-import { capitalizeText } from '~/domain/dateFormat';
 import { getNextRingTime } from '~/domain/schedule';
 import { formatRingDay, formatSchedule } from '~/domain/scheduleFormat';
+import { capitalizeText } from '~/domain/textFormat';
 import type { ZonedTime } from '~/domain/zonedTime';
 
 const MAX_CAPTION_LENGTH = 13;
