@@ -11,7 +11,7 @@ import { describeSetAlarm } from '~/features/alarmRequest/proposalText';
 import type { DraftStore } from '~/features/alarmRequest/requestDraft';
 import { submitDraft } from '~/features/alarmRequest/submitDraft';
 import { useCreateBlocker } from '~/features/alarmRequest/useCreateBlocker';
-import { useDraftReading } from '~/features/alarmRequest/useDraftReading';
+import { useParsedDraft } from '~/features/alarmRequest/useParsedDraft';
 import { FAIL_REASON_TEXT } from '~/features/alarms/failReasonText';
 import { useBottomPadding } from '~/hooks/useBottomPadding';
 import { useCurrentTime } from '~/hooks/useCurrentTime';
@@ -27,7 +27,7 @@ export function CreateButton({ draftStore, onCreate }: Props): ReactElement {
   const is24Hour = useIs24Hour();
   const paddingBottom = useBottomPadding();
   const { dismiss } = useBottomSheetModal();
-  const { settings } = useDraftReading(draftStore);
+  const { settings } = useParsedDraft(draftStore);
   const blocker = useCreateBlocker(draftStore);
   const submission = useStore(draftStore, (draft) => draft.submission);
 

@@ -13,7 +13,7 @@ import { RejectionNotice } from '~/features/alarmRequest/RejectionNotice';
 import type { DraftStore } from '~/features/alarmRequest/requestDraft';
 import { RequestField } from '~/features/alarmRequest/RequestField';
 import { SpeechNotice } from '~/features/alarmRequest/SpeechNotice';
-import { useDraftReading } from '~/features/alarmRequest/useDraftReading';
+import { useParsedDraft } from '~/features/alarmRequest/useParsedDraft';
 import {
   type InputMode,
   useRequestInput,
@@ -39,13 +39,13 @@ export function RequestForm({
   onListeningChange,
 }: RequestFormProps): ReactElement {
   const text = useStore(draftStore, (draft) => draft.text);
-  const reading = useDraftReading(draftStore);
+  const parsedDraft = useParsedDraft(draftStore);
   const { isListening, speechError, startListening, stopListening, enterText } =
     useRequestInput(draftStore, initialMode);
   const isEmpty = text.trim() === '';
   // An unfinished transcript is not an error.
   const rejectionReason =
-    reading.settings || isListening ? null : reading.reason;
+    parsedDraft.settings || isListening ? null : parsedDraft.reason;
 
   useEffect(() => {
     if (!isListening) return;
@@ -72,7 +72,7 @@ export function RequestForm({
           onChangeText={enterText}
           onMicrophonePress={isListening ? stopListening : startListening}
         />
-        {isListening && <ListeningStatus isExpanded={!reading.settings} />}
+        {isListening && <ListeningStatus isExpanded={!parsedDraft.settings} />}
         {speechError && (
           <SpeechNotice
             error={speechError}
@@ -81,8 +81,8 @@ export function RequestForm({
           />
         )}
         <CreateNotice draftStore={draftStore} />
-        {reading.settings && (
-          <ProposalEditor draftStore={draftStore} {...reading} />
+        {parsedDraft.settings && (
+          <ProposalEditor draftStore={draftStore} {...parsedDraft} />
         )}
         {rejectionReason && !isEmpty && (
           <RejectionNotice reason={rejectionReason} />

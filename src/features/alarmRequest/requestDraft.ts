@@ -28,7 +28,7 @@ export type RequestDraft = {
 
 export type DraftStore = StoreApi<RequestDraft>;
 
-export type DraftReading =
+export type ParsedDraft =
   | { settings: AlarmSettings; proposal: AlarmProposal }
   | { settings: null; reason: RejectionReason };
 
@@ -46,10 +46,10 @@ export function createDraftStore(): DraftStore {
   }));
 }
 
-export function readDraft(
+export function parseDraft(
   { text, corrections }: RequestDraft,
   now: ZonedTime,
-): DraftReading {
+): ParsedDraft {
   const { proposal, reason } = analyzeAlarmRequest(text, toLocalDate(now));
   if (!proposal) return { settings: null, reason };
 

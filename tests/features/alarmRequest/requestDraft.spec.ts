@@ -3,7 +3,7 @@ import {
   correctDraft,
   createDraftStore,
   type DraftStore,
-  readDraft,
+  parseDraft,
   setDraftText,
 } from '~/features/alarmRequest/requestDraft';
 import { createFakeClock } from '~dev/fakes/fakeClock';
@@ -17,7 +17,7 @@ function buildDraft(text: string) {
 }
 
 function getSettings(store: DraftStore) {
-  return readDraft(store.getState(), now).settings;
+  return parseDraft(store.getState(), now).settings;
 }
 
 describe('a request draft', () => {
