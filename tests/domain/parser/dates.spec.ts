@@ -18,6 +18,7 @@ describe('one-off dates', () => {
   it.each([
     ['Tuesday 6pm', '2027-06-08'],
     ['Tuesday 6am', '2027-06-15'],
+    ['Sunday this weekend at 9', '2027-06-13'],
     ['thrusday at 9', '2027-06-10'],
     ['Friday next week at 9', '2027-06-18'],
     ['Thursday, no, Saturday at 9', '2027-06-12'],
@@ -41,6 +42,8 @@ describe('one-off dates', () => {
     ['on the 3rd at 9', '2027-07-03'],
     ['the 31st at 9', '2027-07-31'],
     ['May 1 at 9', '2028-05-01'],
+    ['July 1 next year at 9', '2028-07-01'],
+    ['9am at the end of the month', '2027-06-30'],
     ['Feb 29 at 9', '2028-02-29'],
     ['Christmas morning at 7', '2027-12-25'],
   ])('reads a calendar date: %s', (text, expectedDate) => {

@@ -14,6 +14,7 @@ describe('durations', () => {
     ['in one point five hours', '2027-06-08 16:40'],
     ['in a hundred and ten minutes', '2027-06-08 17:00'],
     ['rice in 18', '2027-06-08 15:28'],
+    ['in 20-25 minutes', '2027-06-08 15:30'],
     ['in 10 hours', '2027-06-09 01:10'],
     ['in 5 minutes, no, 8', '2027-06-08 15:18'],
     ['roast at 400 for 50 minutes', '2027-06-08 16:00'],
@@ -30,6 +31,17 @@ describe('durations', () => {
   ])('offsets another time: %s', (text, expectedDateTime) => {
     expect(parseDateTime(text)).toEqual(expectedDateTime);
   });
+
+  it.each([
+    ['alarm at 7am, an hour before my exam', '2027-06-09 07:00'],
+    ['wake me 20 minutes early at 5', '2027-06-09 05:00'],
+    ['wake me at 8, an hour later than usual', '2027-06-09 08:00'],
+  ])(
+    'ignores an offset that the time already includes: %s',
+    (text, expectedDateTime) => {
+      expect(parseDateTime(text)).toEqual(expectedDateTime);
+    },
+  );
 
   it('rounds a delay up to a whole minute', () => {
     expect(parseDateTime('in 1 minute', '2027-06-08T15:10:45')).toBe(

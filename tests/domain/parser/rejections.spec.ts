@@ -7,6 +7,8 @@ describe('rejections', () => {
     'tomorrow morning',
     'every Friday for 2 weeks',
     'buy 6 lemons',
+    'scan pages 14-30',
+    '10 minutes ago',
     'read page 12 tomorrow',
     'ring 555-0142',
     'tomorrow for 30 minutes',
@@ -45,6 +47,7 @@ describe('rejections', () => {
   it.each([
     'every other Monday at 7',
     'every 2 hours',
+    '7am three days a week',
     'monthly at 9am',
     'first Friday of the month at 9',
   ])('returns unsupported_repeat: %s', (text) => {

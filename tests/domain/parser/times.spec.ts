@@ -15,6 +15,10 @@ describe('clock times', () => {
     ['12 noon', '12:00'],
     ['midnight', '00:00'],
     ['review 4-5pm', '16:00'],
+    ['review 8-10pm', '20:00'],
+    ['lab from 8 to 10 on Friday', '08:00'],
+    ['wake me between 5 and 6', '05:00'],
+    ['alarm...5am', '05:00'],
     ['brunch 11 to 1pm', '11:00'],
   ])('reads a typed time: %s', (text, expectedTime) => {
     expect(parseTime(text)).toEqual(expectedTime);
@@ -43,6 +47,7 @@ describe('clock times', () => {
     ['ten to midnight', '23:50'],
     ['12 minutes past 7 am', '07:12'],
     ['noon fifteen', '12:15'],
+    ['eight fortyfive am', '08:45'],
   ])('reads a spoken time: %s', (text, expectedTime) => {
     expect(parseTime(text)).toEqual(expectedTime);
   });
@@ -79,6 +84,9 @@ describe('clock times', () => {
     ['Friday at 5', '05:00'],
     ['Friday at 4', '16:00'],
     ['at 9', '21:00'],
+    ['an am alarm for 9', '09:00'],
+    ['set the alarm clock for 9', '21:00'],
+    ['let me sleep until 9', '09:00'],
     ['at 2', '02:00'],
   ])('infers the half of the day: %s', (text, expectedTime) => {
     expect(parseTime(text)).toEqual(expectedTime);
@@ -89,6 +97,8 @@ describe('clock times', () => {
     ['leave at 5:20pm for the 6:05 ferry', '17:20'],
     ['remind me about the 4:30 call at 4:20', '16:20'],
     ['dinner at Five Guys at 7pm', '19:00'],
+    ['room 3a tour at 4pm', '16:00'],
+    ['alarm at 4:40pm to pick Jo up at 5', '16:40'],
   ])('selects the ring time among several: %s', (text, expectedTime) => {
     expect(parseTime(text)).toEqual(expectedTime);
   });

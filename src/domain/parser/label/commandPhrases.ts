@@ -12,7 +12,9 @@ const CREATE_PHRASES = compilePatterns(
 
 const COMMAND_PHRASES = compilePatterns(
   'hey|hi|hello|ok|yo bellwren|wren|siri|google|alexa|there',
-  'please|thanks|bellwren',
+  'please|thanks|bellwren|alexa|siri',
+  'would be great|good|nice|perfect',
+  'may i',
   'that|which|to|it? will|should? wake|wakes|waking me|us up?',
   'to? get me|us up',
   'to? get me|us out of bed',

@@ -14,7 +14,7 @@ import { claimCommandPhrases } from './commandPhrases';
 /** The words that introduce a schedule phrase, as "at about" does in "at about 7". */
 const PREPOSITIONS_BY_ROLE: Partial<Record<Role, Set<string>>> = {
   time: createWordSet(
-    'at for by around about like exactly precisely maybe say from until before to a an the my not is',
+    'at for by around about like exactly precisely maybe say from between until before to a an the my not is',
   ),
   day: createWordSet('for this next every by the not only'),
   duration: createWordSet('for about around like exactly a an'),
@@ -42,6 +42,8 @@ const LEADING_PHRASES = compilePatterns(
   'ensure|so|that|because i|im|we can|could|remember?',
   'its? time to|for',
   'go ahead',
+  'good morning|afternoon|evening|night',
+  'goodnight',
   'on the dot',
   'instead of',
   'rather than',

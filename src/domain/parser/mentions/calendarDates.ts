@@ -1,11 +1,12 @@
 import { strict as chrono } from 'chrono-node/en';
 
+import { compilePatterns, findMatchAt } from '../tokens/patterns';
 import {
   applyRules,
   compileRules,
   createRule,
   type Rule,
-} from '../tokens/patterns';
+} from '../tokens/rules';
 import {
   hasWord,
   isContentWord,
@@ -14,7 +15,11 @@ import {
   type Span,
   type Token,
 } from '../tokens/token';
-import { createWordSet, TIME_SUFFIXES } from '../tokens/vocabulary';
+import {
+  createWordSet,
+  RANGE_WORDS,
+  TIME_SUFFIXES,
+} from '../tokens/vocabulary';
 import {
   type DayMention,
   getDateAfter,
@@ -25,6 +30,7 @@ import {
 type DateRule = Rule<SingleDay & Partial<Span>>;
 
 const LEAP_CYCLE_YEARS = 4;
+const YEAR_PHRASES = compilePatterns('<number>', 'of? next year');
 const RANKED_NOUNS = createWordSet(
   'floor street st avenue ave grade hole level try',
 );
@@ -79,13 +85,13 @@ const readMonthAndDay: DateRule['read'] = (match, { tokens, now }) => {
 
   const formatDate = (year: number): string =>
     `${day.value} ${month.word} ${year}`;
-  const hasYear =
-    next?.tag === 'number' && next.value >= 2000 && next.value < 2100;
-  return hasYear
+  const yearPhrase = findMatchAt(tokens, match.end, YEAR_PHRASES);
+  const year = yearPhrase?.values[0] ?? now.getFullYear() + 1;
+  return yearPhrase && year >= 2000 && year < 2100
     ? {
         type: 'date',
-        candidateDates: parseDate(formatDate(next.value), now),
-        end: match.end + 1,
+        candidateDates: parseDate(formatDate(year), now),
+        end: yearPhrase.end,
       }
     : { type: 'date', candidateDates: parseUpcomingDates(formatDate, now) };
 };
@@ -144,6 +150,18 @@ const readDayOfMonth: DateRule['read'] = (match, { tokens, now }) => {
     : getDayOfMonth(match.values[0] ?? 0, [0, 1, 2], now);
 };
 
+/** Reads "at the end of the month", but not "until the end of the month" or "end of month report". */
+const readEndOfMonth: DateRule['read'] = (match, { tokens, now }) => {
+  const isRepeatEnd = [1, 2].some((distance) =>
+    hasWord(tokens[match.start - distance], RANGE_WORDS),
+  );
+  if (isRepeatEnd || precedesContentWord(tokens, match)) return null;
+  return {
+    type: 'date',
+    candidateDates: [new Date(now.getFullYear(), now.getMonth() + 1, 0)],
+  };
+};
+
 /** True for "Christmas shopping" and "gifts for Christmas". */
 function isHolidayTopic(tokens: Token[], span: Span): boolean {
   if (tokens[span.start - 1]?.word === 'on') return false;
@@ -179,6 +197,7 @@ const DATE_RULES = compileRules<SingleDay & Partial<Span>>([
       ),
   ),
   createRule('the? <ordinal> of the|this month', readDayOfMonth),
+  createRule('end of the|this? month', readEndOfMonth),
   createRule('the? <ordinal>', readDayOfMonth),
   createRule('on the <number>', readDayOfMonth),
   ...Object.entries(HOLIDAYS).map(createHolidayRule),

@@ -41,7 +41,7 @@ const MERIDIEM_BY_WORD = new Map<string | undefined, Meridiem>([
 ]);
 
 const SUFFIXES = compilePatterns(
-  'oclock|ish? am|pm oclock?',
+  'oclock|ish|sharp? am|pm oclock?',
   'oclock? in the am|pm',
   'oclock|ish|hour',
 );
@@ -51,6 +51,8 @@ function isMinuteNumber(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   if (token?.tag !== 'number' || token.role !== null || token.word.length !== 2)
     return false;
+  // "9-11" is a range of hours.
+  if (token.separator === '-' && /^1[0-2]$/.test(token.text)) return false;
   // Dictation writes "seven, thirty", but "at 7, 20 pushups" has a label.
   return (
     !startsClause(token) ||

@@ -11,7 +11,8 @@ import { createWordSet } from '../tokens/vocabulary';
 const CORRECTION_MARKERS = compilePatterns(
   'oh? no|nope|wait|sorry|oops|actually|correction',
   'or? rather|better',
-  'i mean|meant',
+  'i mean|meant|said',
+  'no|wait|actually i want|need it?',
   'make|change that|it to?',
   'scratch|strike|forget|cancel that',
   'lets say|do',

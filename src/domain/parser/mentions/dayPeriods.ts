@@ -31,13 +31,17 @@ const PERIOD_BY_WORD = new Map<string, DayPeriod>([
   ['weeknight', 'night'],
 ]);
 
-/** As in "tomorrow am" and "Friday eve". */
-const PERIOD_BY_DAY_SUFFIX = new Map<string, DayPeriod>([
+/** Periods only in context, as in "tomorrow am", "Friday eve" and "a pm alarm". */
+const PERIOD_BY_AMBIGUOUS_WORD = new Map<string, DayPeriod>([
   ['am', 'morning'],
   ['pm', 'afternoon'],
   ['eve', 'afternoon'],
 ]);
 
+/** "Good night" and "last night" say nothing about the ring time. */
+const UNRELATED_PERIOD_PREFIXES = createWordSet(
+  'good last rough long bad all yesterday night nighty',
+);
 const MODIFIERS = createWordSet('the early late next coming');
 const PREPOSITIONS = createWordSet('in at');
 
@@ -82,14 +86,38 @@ function isEarlyInDay(tokens: Token[], index: number): boolean {
   );
 }
 
+/** False for "I am" and "call the PM". */
+function isPeriodInContext(tokens: Token[], index: number): boolean {
+  if (tokens[index]?.role !== null) return false;
+  const previous = tokens[index - 1];
+  const next = tokens[index + 1];
+  const precedesTime =
+    previous === undefined && (next?.tag === 'clock' || next?.tag === 'number');
+  return previous?.role === 'day' || next?.word === 'alarm' || precedesTime;
+}
+
+function getPeriodAt(tokens: Token[], index: number): DayPeriod | undefined {
+  const word = tokens[index]?.word ?? '';
+  const period = PERIOD_BY_WORD.get(word);
+  if (period) {
+    const isUnrelated =
+      tokens[index]?.role === null &&
+      (hasWord(tokens[index - 1], UNRELATED_PERIOD_PREFIXES) ||
+        tokens[index + 1]?.word === 'night');
+    return isUnrelated ? undefined : period;
+  }
+  if (isEarlyInDay(tokens, index)) return 'morning';
+  const ambiguousPeriod = PERIOD_BY_AMBIGUOUS_WORD.get(word);
+  return ambiguousPeriod && isPeriodInContext(tokens, index)
+    ? ambiguousPeriod
+    : undefined;
+}
+
 export function findDayPeriods({ tokens }: ParseContext): PeriodMention[] {
   const mentions: PeriodMention[] = [];
-  tokens.forEach(({ word, role }, index) => {
-    const followsDay = role === null && tokens[index - 1]?.role === 'day';
-    const period =
-      PERIOD_BY_WORD.get(isEarlyInDay(tokens, index) ? 'morning' : word) ??
-      (followsDay ? PERIOD_BY_DAY_SUFFIX.get(word) : undefined);
+  for (let index = 0; index < tokens.length; index += 1) {
+    const period = getPeriodAt(tokens, index);
     if (period) mentions.push(readPeriod(tokens, index, period));
-  });
+  }
   return mentions;
 }

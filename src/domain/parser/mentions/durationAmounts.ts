@@ -1,13 +1,13 @@
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { type Match } from '../tokens/patterns';
 import {
   applyRules,
   compileRules,
   createRule,
-  type Match,
   type Rule,
-} from '../tokens/patterns';
+} from '../tokens/rules';
 import {
   hasWord,
   isContentWord,
@@ -92,10 +92,24 @@ function readBareDelay(
   const isOtherNumber =
     hasWord(next, TIME_SUFFIXES) ||
     next?.tag === 'number' ||
+    next?.role === 'day' ||
     (match.start > 0 && precedesContentWord(tokens, match));
   return isOtherNumber || minutes > 120
     ? null
     : { minutes, start: match.end - 1, end: match.end };
+}
+
+/** Reads "in 10-15 minutes" as its lower bound. */
+function readDelayRange({
+  start,
+  tokens,
+  values: [lowerCount = 0, , unitMinutes = 0],
+}: Match): (Amount & Partial<Span>) | null {
+  const isRange =
+    tokens[2]?.word === 'to' || tokens[2]?.separator.includes('-');
+  return isRange
+    ? { minutes: lowerCount * unitMinutes, start: start + 1 }
+    : null;
 }
 
 /** Reads "in 1:30" as hours and minutes. */
@@ -142,6 +156,7 @@ const AMOUNT_RULES = compileRules<Amount>([
   createAmountRule('a|1? quarter|1/4 of? an? hour', () => 15),
   createAmountRule('a|1? half|1/2 of? a|an? hour', () => 30),
   createAmountRule('a? couple of? <unit>', (unit) => 2 * unit),
+  createRule('in <number> to? <number> <unit>', readDelayRange),
   createRule('<number>|an hour and? <number>', readHoursWithBareMinutes),
   createRule('<number>|<decimal>|a|an|another more? <unit>', readCountedUnits),
   createRule('in <number>', readBareDelay),

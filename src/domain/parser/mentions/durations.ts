@@ -36,6 +36,7 @@ const HEDGES = createWordSet(
 );
 
 const RELATION_SUFFIXES: [Duration['relation'], PatternSet][] = [
+  ['after', compilePatterns('later than usual|normal?')],
   [
     'delay',
     compilePatterns(
@@ -47,7 +48,8 @@ const RELATION_SUFFIXES: [Duration['relation'], PatternSet][] = [
   [
     'before',
     compilePatterns(
-      'before|earlier|early|beforehand',
+      'earlier than usual|normal?',
+      'before|earlier|early|beforehand|ago',
       'ahead|prior of|to? time?',
       'in advance',
     ),

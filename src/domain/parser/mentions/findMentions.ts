@@ -1,4 +1,4 @@
-import { type ParseContext, sortByStart } from '../tokens/token';
+import { type ParseContext, sortByStart, type Span } from '../tokens/token';
 import { findCalendarDates } from './calendarDates';
 import type { ClockTime } from './clockTime';
 import { claimCorrectionMarkers } from './corrections';
@@ -7,6 +7,7 @@ import { findDayPeriods, type PeriodMention } from './dayPeriods';
 import { type Duration, findDurations } from './durations';
 import { findNumericTimes } from './numericTimes';
 import { findRelativeDays } from './relativeDays';
+import { findRemarks } from './remarks';
 import { findRepeatPhrases, type RepeatPhrase } from './repeatPhrases';
 import { findSpokenTimes } from './spokenTimes';
 import { findWeekdayLists, type WeekdayList } from './weekdayLists';
@@ -19,11 +20,13 @@ export type Mentions = {
   weekdayLists: WeekdayList[];
   repeatPhrases: RepeatPhrase[];
   periods: PeriodMention[];
+  remarks: Span[];
 };
 
 /** Runs the most specific rules first, because each token is claimed once. */
 export function findMentions(context: ParseContext): Mentions {
   claimCorrectionMarkers(context);
+  const remarks = findRemarks(context.tokens);
   const days = sortByStart([
     ...findCalendarDates(context),
     ...findRelativeDays(context),
@@ -34,5 +37,13 @@ export function findMentions(context: ParseContext): Mentions {
   const durations = findDurations(context);
   const periods = findDayPeriods(context);
   const times = sortByStart([...spokenTimes, ...findNumericTimes(context)]);
-  return { times, durations, days, weekdayLists, repeatPhrases, periods };
+  return {
+    times,
+    durations,
+    days,
+    weekdayLists,
+    repeatPhrases,
+    periods,
+    remarks,
+  };
 }

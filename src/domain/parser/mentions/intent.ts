@@ -12,6 +12,10 @@ const WAKE_PHRASES = compilePatterns(
   'wake|wakes|waking|woken|woke|awake|awakened',
   'get|gets|getting|be|im me|us? up',
   'out of bed',
+  'need|want me|us up',
+  'sleep in? past|until',
+  'rise and shine',
+  'oversleep',
 );
 
 const WAKE_OPENINGS = compilePatterns('up at|by');
@@ -29,7 +33,7 @@ const LEAVE_PHRASES = compilePatterns(
 
 const LEAVE_EXCEPTIONS = compilePatterns(
   'go|going off|of|ahead',
-  'going to need|want|have|be|take|nap',
+  'going to need|want|have|be|take|nap|bed|sleep',
   'leave me? a|an alarm|reminder|wake',
 );
 

@@ -7,7 +7,12 @@ import {
   startsClause,
   type Token,
 } from '../tokens/token';
-import { ALARM_NOUNS, createWordSet, DETERMINERS } from '../tokens/vocabulary';
+import {
+  ALARM_NOUNS,
+  createWordSet,
+  DETERMINERS,
+  RANGE_PREPOSITIONS,
+} from '../tokens/vocabulary';
 import { type ClockTime, readClockTime } from './clockTime';
 
 export const TIME_PREPOSITIONS = createWordSet(
@@ -17,12 +22,16 @@ export const HEDGES = createWordSet(
   'like about around exactly maybe say precisely oh',
 );
 
-const IDENTIFIER_NOUNS = createWordSet(`
+export const IDENTIFIER_NOUNS = createWordSet(`
   next room gate flight bus train route platform terminal chapter page number
   channel level floor line unit apartment apt suite building episode season
-  step lesson grade year table ext extension dial version part zone pier`);
+  step lesson grade year table ext extension dial version part zone pier seat`);
 
-const DECIMAL_PREFIXES = createWordSet('version v section pay costs room');
+const ALARM_SYNONYMS = createWordSet('alarm wake clock phone');
+
+const DECIMAL_PREFIXES = createWordSet(
+  'version v section pay costs room page pages chapters',
+);
 
 const COUNTED_NOUNS = createWordSet(`
   degrees percent dollars bucks euros pounds people guests pills tablets mg ml
@@ -78,12 +87,24 @@ function isTextingFor(tokens: Token[], time: ClockTime): boolean {
   );
 }
 
-/** True for the 4 in "4-5pm" and "4 to 5pm". */
-function startsTimeRange(tokens: Token[], { end, hour }: ClockTime): boolean {
+/** True for the 4 in "4-5pm", "4-5 tomorrow" and "from 4 to 5". */
+function startsTimeRange(
+  tokens: Token[],
+  { start, end, hour }: ClockTime,
+): boolean {
+  const hasPreposition = hasWord(tokens[start - 1], RANGE_PREPOSITIONS);
   const isHyphenated = tokens[end]?.separator === '-';
-  if (hour > 12 || (!isHyphenated && tokens[end]?.word !== 'to')) return false;
+  if (
+    hour > 12 ||
+    !(isHyphenated || hasPreposition || tokens[end]?.word === 'to')
+  )
+    return false;
+  const endTime = readClockTime(tokens, isHyphenated ? end : end + 1);
   return (
-    readClockTime(tokens, isHyphenated ? end : end + 1)?.format === 'explicit'
+    endTime !== null &&
+    (hasPreposition ||
+      endTime.format === 'explicit' ||
+      tokens[endTime.end]?.role === 'day')
   );
 }
 
@@ -93,6 +114,16 @@ function isOvenTemperature(tokens: Token[], time: ClockTime): boolean {
     time.format === 'compact' &&
     time.hour <= 4 &&
     hasWord(tokens[time.start - 2], OVEN_WORDS)
+  );
+}
+
+/** True if the words before `index` name the alarm, as "wake up call" and "alarm for work" do. */
+function endsAlarmPhrase(tokens: Token[], index: number): boolean {
+  const words = tokens
+    .slice(Math.max(0, index - 4), index)
+    .map(({ word }) => word);
+  return (
+    !words.includes('to') && words.some((word) => ALARM_SYNONYMS.has(word))
   );
 }
 
@@ -141,6 +172,8 @@ function isTimeInContext(tokens: Token[], time: ClockTime): boolean {
       isRoundCompact || next?.role === 'day' || hasWord(previous, EVENT_NOUNS)
     );
   }
+  if (previous?.word === 'for' && endsAlarmPhrase(tokens, previousIndex))
+    return true;
   // "Table for 2" and "oven to 200" attach the number to the label.
   const isLabelComplement =
     previous?.role === null &&

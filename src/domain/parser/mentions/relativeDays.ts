@@ -3,7 +3,7 @@ import {
   compileRules,
   createRule,
   type Rule,
-} from '../tokens/patterns';
+} from '../tokens/rules';
 import type { ParseContext } from '../tokens/token';
 import { type DayMention, getDateAfter, type SingleDay } from './dayMention';
 

@@ -1,4 +1,4 @@
-import { applyRules, compileRules, createRule } from '../tokens/patterns';
+import { applyRules, compileRules, createRule } from '../tokens/rules';
 import { isContentWord, type ParseContext, type Span } from '../tokens/token';
 
 type Phrase = {
@@ -62,7 +62,7 @@ const PATTERNS_BY_TYPE: [Phrase['type'], string[]][] = [
       'this month|year|semester|term',
     ],
   ],
-  ['month', ['in <month>', 'next month']],
+  ['month', ['in <month>', 'next month|year']],
   ['thisWeek', ['of? this week']],
   ['nextWeek', ['of? the? next|following week']],
 ];
@@ -74,6 +74,10 @@ const PHRASE_RULES = compileRules<Phrase>([
   // "Meal prep for the week" is a label.
   createRule('for the week|month', ({ start }, { tokens }) =>
     isContentWord(tokens[start - 1]) ? null : { type: 'dailyWithEnd' },
+  ),
+  // "All day" is a length.
+  createRule('all the? day', ({ tokens }) =>
+    tokens.some(({ text }) => /^days$/i.test(text)) ? { type: 'daily' } : null,
   ),
   // "Every 6 am" leaves the time unclaimed.
   createRule('every <number>|<clock>|noon|midnight', ({ start }) => ({

@@ -1,15 +1,14 @@
+import { type Match } from '../tokens/patterns';
 import {
   applyRules,
   compileRules,
   createRule,
-  type Match,
   type Rule,
-} from '../tokens/patterns';
+} from '../tokens/rules';
 import { hasWord, type ParseContext } from '../tokens/token';
-import { createWordSet, MINUTES_PER_HOUR } from '../tokens/vocabulary';
+import { MINUTES_PER_HOUR, RANGE_PREPOSITIONS } from '../tokens/vocabulary';
 import { type ClockTime, OPPOSITE_MERIDIEM, readClockTime } from './clockTime';
 
-const RANGE_PREPOSITIONS = createWordSet('from between');
 const COMMON_MINUTES_TO_HOUR = [5, 10, 15, 20, 25];
 
 function addMinutesToHour(time: ClockTime, minutes: number): ClockTime {

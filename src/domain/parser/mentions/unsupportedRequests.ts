@@ -20,6 +20,8 @@ const UNSUPPORTED_REPEATS = compilePatterns(
   '<ordinal>|last <weekday>|day|weekday of|in the? month|<month>',
 );
 
+const WEEKLY_COUNTS = compilePatterns('2|3|4|6 day|mornings|nights a|per week');
+
 const INTERVAL_ADVERBS = compilePatterns(
   'hourly|biweekly|fortnightly|monthly|bimonthly|quarterly|yearly|annually',
 );
@@ -78,14 +80,22 @@ const OBJECT_TERMINATORS = createWordSet(
   'at in set remind smoke fire burglar car house',
 );
 
-function hasUnsupportedRepeat(tokens: Token[]): boolean {
-  // "Send the monthly report at 3" is a one-off, but "monthly rent on the 1st" is not.
-  const isAdverb = (match: Match): boolean =>
+/** True for "monthly rent on the 1st", and false for "send the monthly report at 3". */
+function isAdverb(tokens: Token[], match: Match): boolean {
+  return (
     !precedesContentWord(tokens, match) ||
-    tokens.some(({ tag }) => tag === 'ordinal');
+    tokens.some(({ tag }) => tag === 'ordinal')
+  );
+}
+
+function hasUnsupportedRepeat(tokens: Token[]): boolean {
   return (
     findMatches(tokens, UNSUPPORTED_REPEATS).length > 0 ||
-    findMatches(tokens, INTERVAL_ADVERBS).some(isAdverb)
+    (findMatches(tokens, WEEKLY_COUNTS).length > 0 &&
+      !tokens.some(({ tag }) => tag === 'weekday')) ||
+    findMatches(tokens, INTERVAL_ADVERBS).some((match) =>
+      isAdverb(tokens, match),
+    )
   );
 }
 

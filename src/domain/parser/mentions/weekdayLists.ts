@@ -1,11 +1,7 @@
 import { WEEKDAYS, WEEKEND_DAYS } from '~/domain/schedule';
 
-import {
-  applyRules,
-  compileRules,
-  createRule,
-  type Match,
-} from '../tokens/patterns';
+import { type Match } from '../tokens/patterns';
+import { applyRules, compileRules, createRule } from '../tokens/rules';
 import {
   hasWord,
   type ParseContext,
@@ -102,14 +98,23 @@ const ITEM_RULES = compileRules<WeekdayItem>([
         : null;
     },
   ),
+  ...['<weekday> of? this weekend', 'this weekend on <weekday>'].map((source) =>
+    createRule(source, ({ values }) => ({ days: values, isPlural: false })),
+  ),
   createRule('<weekday>', readWeekday),
   ...[
     'weekday|weeknight',
     'during|throughout the work|working? week',
     'the? work|working week',
     'workweek',
+    'school|work mornings',
   ].map((source) =>
     createRule(source, () => ({ days: WEEKDAYS, isPlural: true })),
+  ),
+  createRule('5 day a|per week', (_match, { tokens }) =>
+    tokens.some(({ tag }) => tag === 'weekday')
+      ? null
+      : { days: WEEKDAYS, isPlural: true },
   ),
   createRule('the? weekend day?', () => ({
     days: WEEKEND_DAYS,

@@ -44,6 +44,12 @@ function getRingTime(date: Date, minuteOfDay: number): Date {
   );
 }
 
+function getFutureTimes(dates: Date[], minuteOfDay: number, now: Date): Date[] {
+  return dates
+    .map((date) => getRingTime(date, minuteOfDay))
+    .filter((ringTime) => ringTime.getTime() > now.getTime());
+}
+
 /** Counts from the start of the named day, so it can be negative or exceed a day. */
 function getMinuteOfDay(
   { time, period, offsetMinutes, day, repeat }: ScheduleRequest,
@@ -87,22 +93,23 @@ function getRingTimes(
   now: Date,
 ): Date[] {
   const { type, candidateDates, alternativeDate } = request.day;
-  const getFutureTimes = (dates: Date[]): Date[] =>
-    dates
-      .map((date) => getRingTime(date, getMinuteOfDay(request, hour)))
-      .filter((ringTime) => ringTime > now);
-
+  const minuteOfDay = getMinuteOfDay(request, hour);
   const mayMeanThisMorning =
     type === 'tomorrow' &&
     now.getHours() < LATE_NIGHT_END_HOUR &&
     hour < NOON &&
     request.period !== 'night';
   if (mayMeanThisMorning)
-    return getFutureTimes([getDateAfter(now, 0), ...candidateDates]);
-  const [ringTime] = getFutureTimes(candidateDates);
-  return ringTime
-    ? [ringTime, ...getFutureTimes(alternativeDate ? [alternativeDate] : [])]
-    : [];
+    return getFutureTimes(
+      [getDateAfter(now, 0), ...candidateDates],
+      minuteOfDay,
+      now,
+    );
+  const [ringTime] = getFutureTimes(candidateDates, minuteOfDay, now);
+  if (!ringTime) return [];
+  return alternativeDate
+    ? [ringTime, ...getFutureTimes([alternativeDate], minuteOfDay, now)]
+    : [ringTime];
 }
 
 /** Returns the schedule at `hour`, followed by its other reading if the day is ambiguous. */
@@ -122,6 +129,14 @@ function buildSchedules(
   }));
 }
 
+function getFirstInstant(
+  request: ScheduleRequest,
+  hour: number,
+  now: Date,
+): number {
+  return getRingTimes(request, hour, now)[0]?.getTime() ?? Number.MAX_VALUE;
+}
+
 /** Returns null if the requested time is in the past. */
 export function buildClockReadings(
   request: ScheduleRequest,
@@ -137,10 +152,11 @@ export function buildClockReadings(
     suggestsMorning,
     hasFutureDay: repeat !== null || !isToday,
   });
-  const getFirstInstant = (hour: number): number =>
-    getRingTimes(request, hour, now)[0]?.getTime() ?? Number.MAX_VALUE;
+
   const [hour = 0] = hours.sort(
-    (first, second) => getFirstInstant(first) - getFirstInstant(second),
+    (first, second) =>
+      getFirstInstant(request, first, now) -
+      getFirstInstant(request, second, now),
   );
 
   const [schedule, otherDaySchedule] = buildSchedules(request, hour, now);

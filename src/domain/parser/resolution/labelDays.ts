@@ -12,7 +12,7 @@ import {
 import { ALARM_NOUNS, createWordSet, DETERMINERS } from '../tokens/vocabulary';
 
 const TOPIC_PREPOSITIONS = createWordSet('about re regarding');
-const DAY_MODIFIERS = createWordSet('this next the');
+const DAY_MODIFIERS = createWordSet('this next the my');
 const NAME_INTRODUCERS = createWordSet('for called named labeled titled');
 
 export function countContentWordsBetween(
@@ -54,7 +54,7 @@ function isTaskObject(tokens: Token[], span: Span): boolean {
 }
 
 /** True for "at 9pm pack for tomorrow", where the day is the topic of the task. */
-function isTaskTopic(tokens: Token[], span: Span, time: Span): boolean {
+export function isTaskTopic(tokens: Token[], span: Span, time: Span): boolean {
   if (span.start < time.start) return false;
   const index =
     span.start - (hasWord(tokens[span.start - 1], DAY_MODIFIERS) ? 2 : 1);
@@ -68,30 +68,39 @@ function isTaskTopic(tokens: Token[], span: Span, time: Span): boolean {
   );
 }
 
+/** Returns true if `span` describes the task. Moves it to the label then, and also if it is a possessive. */
+function claimTaskDay(tokens: Token[], span: Span, isTopic: boolean): boolean {
+  const isTaskDay = isTopic || isTaskObject(tokens, span);
+  if (isTaskDay || isPossessive(tokens, span)) setRole(tokens, span, 'label');
+  return isTaskDay;
+}
+
 /** Returns the day words that describe the task, and not the schedule, to the label. */
 export function removeLabelDays(
   tokens: Token[],
   mentions: Mentions,
   time: Span,
 ): Mentions {
-  const isScheduleDay = (span: Span, canBeTopic: boolean): boolean => {
-    const isTaskDay =
-      isTaskObject(tokens, span) ||
-      (canBeTopic && isTaskTopic(tokens, span, time));
-    if (isTaskDay || isPossessive(tokens, span)) setRole(tokens, span, 'label');
-    return !isTaskDay;
-  };
   return {
     ...mentions,
-    days: mentions.days.filter((day) => isScheduleDay(day, true)),
-    weekdayLists: mentions.weekdayLists.filter((list) =>
-      isScheduleDay(list, !list.isPlural || tokens[list.start]?.word === 'the'),
+    days: mentions.days.filter(
+      (day) => !claimTaskDay(tokens, day, isTaskTopic(tokens, day, time)),
     ),
-    repeatPhrases: mentions.repeatPhrases.filter((phrase) =>
-      isScheduleDay(
+    weekdayLists: mentions.weekdayLists.filter((list) => {
+      const canBeTopic = !list.isPlural || tokens[list.start]?.word === 'the';
+      return !claimTaskDay(
+        tokens,
+        list,
+        canBeTopic && isTaskTopic(tokens, list, time),
+      );
+    }),
+    repeatPhrases: mentions.repeatPhrases.filter((phrase) => {
+      const canBeTopic = phrase.type === 'nextWeek' || phrase.type === 'month';
+      return !claimTaskDay(
+        tokens,
         phrase,
-        phrase.type === 'nextWeek' || phrase.type === 'month',
-      ),
-    ),
+        canBeTopic && isTaskTopic(tokens, phrase, time),
+      );
+    }),
   };
 }

@@ -1,14 +1,12 @@
 import { type ClockTime, isValidClockTime } from '../mentions/clockTime';
-import { removeRetracted } from '../mentions/corrections';
 import {
   getDateAfter,
   MAX_YEARS_AHEAD,
   type SingleDay,
 } from '../mentions/dayMention';
-import type { DayPeriod } from '../mentions/dayPeriods';
 import type { Duration } from '../mentions/durations';
 import { findMentions, type Mentions } from '../mentions/findMentions';
-import { type ParseContext, setRole, type Token } from '../tokens/token';
+import { type ParseContext, setRole } from '../tokens/token';
 import { MINUTES_PER_DAY } from '../tokens/vocabulary';
 import type { RejectionReason, RepeatBound } from '../types';
 import {
@@ -16,9 +14,11 @@ import {
   buildDelayReadings,
   type Readings,
 } from './buildSchedule';
-import { countContentWordsBetween, removeLabelDays } from './labelDays';
+import { removeLabelDays } from './labelDays';
+import { removeRemarkDays, removeRemarkTimes } from './removeRemarks';
 import { selectDay } from './selectDay';
 import { type DurationSelection, selectDurations } from './selectDurations';
+import { selectPeriod } from './selectPeriod';
 import { selectRepeat } from './selectRepeat';
 import { selectTime } from './selectTime';
 
@@ -36,21 +36,6 @@ type TimeSelection = {
 };
 
 const MAX_DURATION_MINUTES = MAX_YEARS_AHEAD * 366 * MINUTES_PER_DAY;
-
-/** Prefers a phrase of its own ("in the morning") to a word of the label ("night shift"). */
-function selectPeriod(
-  tokens: Token[],
-  { periods }: Mentions,
-  time: ClockTime,
-): DayPeriod | null {
-  const [mention] = removeRetracted(tokens, periods).sort(
-    (first, second) =>
-      Number(first.isInLabel) - Number(second.isInLabel) ||
-      countContentWordsBetween(tokens, first, time) -
-        countContentWordsBetween(tokens, second, time),
-  );
-  return mention?.period ?? null;
-}
 
 /** An offset before a time after midnight can put the next occurrence two days ahead. */
 function getImplicitDay(now: Date): SingleDay {
@@ -76,7 +61,11 @@ function resolveDelay(
   delay: Duration,
 ): Resolution {
   const { tokens, now } = context;
-  const mentions = removeLabelDays(tokens, allMentions, delay);
+  const mentions = removeLabelDays(
+    tokens,
+    removeRemarkDays(tokens, allMentions, delay),
+    delay,
+  );
   const futureDays = [
     ...mentions.days.filter(({ type }) => type !== 'today'),
     ...mentions.weekdayLists,
@@ -99,7 +88,11 @@ function resolveClockTime(
 ): Resolution {
   const { tokens, now } = context;
   const { offsetDays, offsetMinutes, hasRepeatLength } = durations;
-  const mentions = removeLabelDays(tokens, allMentions, time);
+  const mentions = removeLabelDays(
+    tokens,
+    removeRemarkDays(tokens, allMentions, time),
+    time,
+  );
   const repeat = selectRepeat(tokens, mentions, hasRepeatLength);
   const namedDay = repeat?.days ? null : selectDay(context, mentions, time);
   if (namedDay === 'multiple_alarms') return namedDay;
@@ -114,7 +107,8 @@ function resolveClockTime(
   // "Friday at midnight" is the end of Friday.
   const isMidnight = !repeat && tokens[time.end - 1]?.word === 'midnight';
   const period =
-    selectPeriod(tokens, mentions, time) ?? (isMidnight ? 'night' : null);
+    selectPeriod(tokens, mentions.periods, time, suggestsMorning) ??
+    (isMidnight ? 'night' : null);
   const day = addDayOffset(namedDay ?? getImplicitDay(now), offsetDays);
   const readings = buildClockReadings(
     { time, period, suggestsMorning, offsetMinutes, day, repeat },
@@ -133,7 +127,7 @@ export function resolveSchedule(
   context: ParseContext,
   suggestsMorning: boolean,
 ): Resolution {
-  const mentions = findMentions(context);
+  const mentions = removeRemarkTimes(context.tokens, findMentions(context));
   if (
     !mentions.durations.every(({ minutes }) => minutes <= MAX_DURATION_MINUTES)
   )

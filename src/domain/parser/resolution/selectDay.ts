@@ -19,7 +19,7 @@ import {
   type Token,
 } from '../tokens/token';
 import { createWordSet, RANGE_WORDS } from '../tokens/vocabulary';
-import { countContentWordsBetween } from './labelDays';
+import { ALARM_COMMANDS } from './timeRank';
 
 const WEEKDAY_MODIFIERS = createWordSet(
   'this next coming upcoming following last the',
@@ -106,6 +106,13 @@ function endsLabelPhrase(
   );
 }
 
+/** Counts the label and command words between `day` and `time`. */
+function getDistance(tokens: Token[], day: Span, time: Span): number {
+  return getTokensBetween(tokens, day, time).filter(
+    (token) => isContentWord(token) || ALARM_COMMANDS.has(token.word),
+  ).length;
+}
+
 /** Selects the day of a one-off request, and returns the other days to the label. */
 export function selectDay(
   context: ParseContext,
@@ -119,14 +126,13 @@ export function selectDay(
   const weekdays = mentions.weekdayLists.map((list) =>
     readWeekday(context, list, isInNextWeek),
   );
-  const getDistance = (day: Span): number =>
-    countContentWordsBetween(tokens, day, time);
+
   const [day, ...otherDays] = removeRetracted(
     tokens,
     sortByStart([...mentions.days, ...weekdays]),
   ).sort(
     (first, second) =>
-      getDistance(first) - getDistance(second) ||
+      getDistance(tokens, first, time) - getDistance(tokens, second, time) ||
       PRECEDENCE.indexOf(first.type) - PRECEDENCE.indexOf(second.type) ||
       second.start - first.start,
   );
@@ -139,7 +145,7 @@ export function selectDay(
 
   const labelDays = otherDays.filter(
     (other) =>
-      getDistance(other) > getDistance(day) ||
+      getDistance(tokens, other, time) > getDistance(tokens, day, time) ||
       endsLabelPhrase(tokens, day, other),
   );
   for (const mention of [day, ...otherDays]) {

@@ -2,8 +2,21 @@ import type { ClockTime } from '../mentions/clockTime';
 import { removeRetracted } from '../mentions/corrections';
 import { type Duration, isWholeDays } from '../mentions/durations';
 import type { Mentions } from '../mentions/findMentions';
-import { areListed, setRole, type Span, type Token } from '../tokens/token';
-import { MINUTES_PER_DAY } from '../tokens/vocabulary';
+import {
+  areListed,
+  getTokensBetween,
+  hasWord,
+  isContentWord,
+  setRole,
+  type Span,
+  type Token,
+} from '../tokens/token';
+import {
+  createWordSet,
+  DETERMINERS,
+  MINUTES_PER_DAY,
+} from '../tokens/vocabulary';
+import { COMMAND_WORDS, followsAlarmCommand } from './timeRank';
 
 export type DurationSelection = {
   /** The time from now, if the request is relative. */
@@ -15,6 +28,8 @@ export type DurationSelection = {
   /** True for "for 3 weeks". */
   hasRepeatLength: boolean;
 };
+
+const COMPARISON_WORDS = createWordSet('early earlier later usual normal');
 
 function getSignedMinutes(duration: Duration | undefined): number {
   if (!duration) return 0;
@@ -33,12 +48,41 @@ function precedesSingleDay(tokens: Token[], { end }: Duration): boolean {
   return isSingleDay && tokens[end - 1]?.word === 'week';
 }
 
+/** True for "at 8, an hour before my exam" and "wake me an hour early at 5", where `time` already includes the offset. */
+function isExplanation(
+  tokens: Token[],
+  offset: Duration,
+  time: ClockTime,
+): boolean {
+  if (offset.start < time.start)
+    return (
+      hasWord(tokens[offset.end - 1], COMPARISON_WORDS) &&
+      followsAlarmCommand(tokens, time)
+    );
+  const next = tokens[offset.end];
+  const hasObject =
+    tokens[offset.end - 2]?.word === 'than' ||
+    isContentWord(next) ||
+    hasWord(next, DETERMINERS) ||
+    next?.word === 'i';
+  return (
+    hasObject &&
+    !getTokensBetween(tokens, time, offset).some(({ word }) =>
+      COMMAND_WORDS.has(word),
+    )
+  );
+}
+
 function selectDelay(
+  tokens: Token[],
   durations: Duration[],
   time: ClockTime | null,
 ): Duration | undefined {
   const delays = durations.filter(({ relation }) => relation === 'delay');
-  if (time) return delays.find((delay) => !isWholeDays(delay));
+  if (time)
+    return delays.find(
+      (delay) => !isWholeDays(delay) && tokens[delay.end - 1]?.word !== 'later',
+    );
   return (
     delays[0] ??
     durations.find(
@@ -58,7 +102,7 @@ export function selectDurations(
     ...mentions.times,
     ...mentions.durations,
   ]);
-  const delay = selectDelay(durations, time);
+  const delay = selectDelay(tokens, durations, time);
   if (delay) {
     const others: Span[] = [
       ...durations.filter((duration) => duration !== delay),
@@ -75,7 +119,12 @@ export function selectDurations(
       duration.relation !== 'length' || precedesSingleDay(tokens, duration),
   );
   const dayOffset = offsets.find(isWholeDays);
-  const timeOffset = offsets.find((duration) => !isWholeDays(duration));
+  const timeOffset = offsets.find(
+    (offset) =>
+      !isWholeDays(offset) &&
+      time !== null &&
+      !isExplanation(tokens, offset, time),
+  );
   const repeatLength = durations.find(
     (duration) =>
       !offsets.includes(duration) &&

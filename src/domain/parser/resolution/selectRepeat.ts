@@ -75,6 +75,11 @@ export function selectRepeat(
   mentions: Mentions,
   hasRepeatLength: boolean,
 ): Repeat | null {
+  const { days, weekdayLists, repeatPhrases } = mentions;
+  const dayMentionCount =
+    days.length + weekdayLists.length + repeatPhrases.length;
+  if (dayMentionCount === 0 && !hasRepeatLength) return null;
+
   const parts = findRepeatParts(tokens, mentions);
   const { lists, exceptions, hasSingleDay } = parts;
   const everyLists = claimPrefixes(tokens, EVERY_PREFIXES, lists);

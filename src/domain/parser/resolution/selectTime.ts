@@ -77,17 +77,24 @@ function isSecondAlarm(
   other: ClockTime,
 ): boolean {
   if (isSameTime(time, other) || isEventTime(tokens, other)) return false;
+  const between = getTokensBetween(tokens, time, other);
+  const hasListWord = between.some(
+    ({ word, role }) => role === null && LIST_WORDS.has(word),
+  );
+  // As in "at 2:45 to pick them up at 3".
+  const isPurpose =
+    other.start > time.start &&
+    between.find(({ role }) => role === null)?.word === 'to';
+  if (isPurpose && !hasListWord) return false;
   if (getTimeRank(tokens, other) === getTimeRank(tokens, time)) return true;
 
-  const between = getTokensBetween(tokens, time, other);
   if (between.length === 0) {
     return (
       isCertainTime(tokens, other) ||
       startsClause(tokens[Math.max(time.start, other.start)])
     );
   }
-  if (!between.some(({ word, role }) => role === null && LIST_WORDS.has(word)))
-    return false;
+  if (!hasListWord) return false;
   const hasOnlyConnectors = !between.some(
     (token) => isContentWord(token) || COMMAND_WORDS.has(token.word),
   );

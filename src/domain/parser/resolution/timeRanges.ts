@@ -10,7 +10,9 @@ function isRange(
   if (first.end === second.start)
     return tokens[second.start]?.separator.trim() === '-';
   return (
-    first.end + 1 === second.start && hasWord(tokens[first.end], RANGE_WORDS)
+    first.end + 1 === second.start &&
+    (hasWord(tokens[first.end], RANGE_WORDS) ||
+      tokens[first.start - 1]?.word === 'between')
   );
 }
 

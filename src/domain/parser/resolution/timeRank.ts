@@ -1,19 +1,25 @@
 import type { ClockTime } from '../mentions/clockTime';
-import { TIME_PREPOSITIONS } from '../mentions/numericTimes';
+import { IDENTIFIER_NOUNS, TIME_PREPOSITIONS } from '../mentions/numericTimes';
 import {
   hasWord,
   isContentWord,
   precedesContentWord,
   precedesProperNoun,
+  type Span,
   type Token,
 } from '../tokens/token';
 import { ALARM_NOUNS, createWordSet, DETERMINERS } from '../tokens/vocabulary';
 
 const RANKS = { doubtful: 0, event: 1, certain: 2, commanded: 3 };
 
-export const COMMAND_WORDS = new Set([
+export const ALARM_COMMANDS = new Set([
   ...ALARM_NOUNS,
-  ...createWordSet('wake remind up ring set ping buzz leave go out'),
+  ...createWordSet('wake remind ring set ping buzz'),
+]);
+
+export const COMMAND_WORDS = new Set([
+  ...ALARM_COMMANDS,
+  ...createWordSet('up leave go out'),
 ]);
 
 /** True for "my 3pm meeting", which names an event and not the ring time. */
@@ -30,17 +36,35 @@ export function isEventTime(tokens: Token[], time: ClockTime): boolean {
   );
 }
 
-function followsCommand(tokens: Token[], time: ClockTime): boolean {
-  const nearestWord = tokens
-    .slice(0, time.start)
-    .reverse()
-    .find(
-      (token) =>
-        token.role === 'time' ||
-        isContentWord(token) ||
-        COMMAND_WORDS.has(token.word),
-    );
-  return hasWord(nearestWord, COMMAND_WORDS);
+/** True if one of `commands` precedes `span`, with no label word or other time between them. */
+function followsCommand(
+  tokens: Token[],
+  span: Span,
+  commands: Set<string>,
+): boolean {
+  for (let index = span.start - 1; index >= 0; index -= 1) {
+    const token = tokens[index];
+    if (hasWord(token, commands)) return true;
+    if (token?.role === 'time' || isContentWord(token)) return false;
+  }
+  return false;
+}
+
+export function followsAlarmCommand(tokens: Token[], span: Span): boolean {
+  return followsCommand(tokens, span, ALARM_COMMANDS);
+}
+
+/** True for "seat 12a", "John 3:16 at 8" and "at Five Guys". */
+function isPartOfName(tokens: Token[], time: ClockTime): boolean {
+  const previous = tokens[time.start - 1];
+  return (
+    (time.format === 'hour' && precedesProperNoun(tokens, time)) ||
+    (hasWord(previous, IDENTIFIER_NOUNS) &&
+      tokens[time.end - 1]?.text.length === 1) ||
+    (isContentWord(previous) &&
+      tokens[time.end]?.word === 'at' &&
+      tokens[time.end + 1]?.role === 'time')
+  );
 }
 
 export function isCertainTime(tokens: Token[], time: ClockTime): boolean {
@@ -52,11 +76,9 @@ export function isCertainTime(tokens: Token[], time: ClockTime): boolean {
 
 /** Ranks how likely `time` is the ring time, as 6 is in "my flight is at 9, wake me at 6". */
 export function getTimeRank(tokens: Token[], time: ClockTime): number {
-  // As in "at Five Guys".
-  if (time.format === 'hour' && precedesProperNoun(tokens, time))
-    return RANKS.doubtful;
+  if (isPartOfName(tokens, time)) return RANKS.doubtful;
   if (isEventTime(tokens, time)) return RANKS.event;
-  const isCommanded = followsCommand(tokens, time);
+  const isCommanded = followsCommand(tokens, time, COMMAND_WORDS);
   if (isCertainTime(tokens, time))
     return isCommanded ? RANKS.commanded : RANKS.certain;
 

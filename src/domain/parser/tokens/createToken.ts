@@ -1,5 +1,5 @@
 import { getTermId, UNKNOWN_TERM_ID } from './termIds';
-import { joinText, type Tag, type Token } from './token';
+import type { Tag, Token } from './token';
 import { MONTH_NAMES, UNIT_MINUTES, WEEKDAY_NAMES } from './vocabulary';
 
 type Classification = Pick<Token, 'tag' | 'value'>;
@@ -50,29 +50,4 @@ export function createToken(
     value,
     role: null,
   };
-}
-
-/** Replaces `tokenCount` tokens with one token that reads as `word`. */
-export type Replacement = { word: string; tokenCount: number };
-
-export type ReplacementReader = (
-  tokens: Token[],
-  index: number,
-) => Replacement | null;
-
-export function replaceTokens(
-  tokens: Token[],
-  readReplacement: ReplacementReader,
-): void {
-  for (let index = 0; index < tokens.length; index += 1) {
-    const replacement = readReplacement(tokens, index);
-    if (!replacement) continue;
-    const { word, tokenCount } = replacement;
-    const text = joinText(tokens.slice(index, index + tokenCount));
-    tokens.splice(
-      index,
-      tokenCount,
-      createToken(text, tokens[index]?.separator ?? '', word),
-    );
-  }
 }

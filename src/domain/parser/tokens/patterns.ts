@@ -1,20 +1,13 @@
 import { registerTerm } from './termIds';
-import {
-  type ParseContext,
-  type Role,
-  setRole,
-  sortByStart,
-  type Span,
-  type Token,
-} from './token';
+import type { Span, Token } from './token';
 import { splitWords } from './vocabulary';
 
 type Slot = { termIds: number[]; isOptional: boolean };
 
 type Pattern = { index: number; slots: Slot[] };
 
-/** For each term id, the patterns whose match can start with that term. */
-export type PatternSet = Map<number, Pattern[]>;
+/** Indexed by term id: the patterns whose match can start with that term. */
+export type PatternSet = (Pattern[] | undefined)[];
 
 export type Match = Span & {
   patternIndex: number;
@@ -22,14 +15,6 @@ export type Match = Span & {
   /** The values of the tokens that matched a `<tag>`, in order. */
   values: number[];
 };
-
-export type Rule<T> = {
-  source: string;
-  /** Returns null to decline the match. */
-  read: (match: Match, context: ParseContext) => T | null;
-};
-
-type RuleSet<T> = { rules: Rule<T>[]; patterns: PatternSet };
 
 function compileSlot(source: string): Slot {
   return {
@@ -43,7 +28,7 @@ function compileSlot(source: string): Slot {
  * `|` separates alternatives, `?` makes a slot optional and `<tag>` matches a token's tag.
  */
 export function compilePatterns(...sources: string[]): PatternSet {
-  const patternSet: PatternSet = new Map();
+  const patternSet: PatternSet = [];
   sources.forEach((source, index) => {
     const slots = splitWords(source).map(compileSlot);
     const firstSlots = slots.slice(
@@ -51,24 +36,10 @@ export function compilePatterns(...sources: string[]): PatternSet {
       slots.findIndex((slot) => !slot.isOptional) + 1,
     );
     for (const termId of new Set(firstSlots.flatMap((slot) => slot.termIds))) {
-      patternSet.set(termId, [
-        ...(patternSet.get(termId) ?? []),
-        { index, slots },
-      ]);
+      (patternSet[termId] ??= []).push({ index, slots });
     }
   });
   return patternSet;
-}
-
-export function createRule<T>(source: string, read: Rule<T>['read']): Rule<T> {
-  return { source, read };
-}
-
-export function compileRules<T>(rules: Rule<T>[]): RuleSet<T> {
-  return {
-    rules,
-    patterns: compilePatterns(...rules.map((rule) => rule.source)),
-  };
 }
 
 /** Matches unclaimed tokens only. Optional slots are greedy. */
@@ -122,8 +93,8 @@ export function findMatches(
   for (let start = firstIndex; start <= lastIndex; start += 1) {
     const token = tokens[start];
     if (token?.role !== null) continue;
-    const wordPatterns = token.wordId && patternSet.get(token.wordId);
-    const tagPatterns = token.tagId && patternSet.get(token.tagId);
+    const wordPatterns = patternSet[token.wordId];
+    const tagPatterns = patternSet[token.tagId];
     if (wordPatterns) collectMatches(tokens, start, wordPatterns, matches);
     if (tagPatterns) collectMatches(tokens, start, tagPatterns, matches);
   }
@@ -136,29 +107,4 @@ export function findMatchAt(
   patternSet: PatternSet,
 ): Match | undefined {
   return findMatches(tokens, patternSet, start, start)[0];
-}
-
-/** Applies the rules in order, and claims each accepted match for `role`. */
-export function applyRules<T extends object>(
-  context: ParseContext,
-  role: Role,
-  { rules, patterns }: RuleSet<T>,
-): (T & Span)[] {
-  const matches = findMatches(context.tokens, patterns);
-  if (matches.length === 0) return [];
-  matches.sort(
-    (first, second) =>
-      first.patternIndex - second.patternIndex || first.start - second.start,
-  );
-
-  const mentions: (T & Span)[] = [];
-  for (const match of matches) {
-    if (match.tokens.some((token) => token.role !== null)) continue;
-    const value = rules[match.patternIndex]?.read(match, context);
-    if (!value) continue;
-    const mention = { start: match.start, end: match.end, ...value };
-    setRole(context.tokens, mention, role);
-    mentions.push(mention);
-  }
-  return sortByStart(mentions);
 }

@@ -7,6 +7,9 @@ import {
 
 const VARIANTS_BY_WORD = {
   at: '@',
+  for: 'fro fir foe fpr fot ofr',
+  up: 'upp',
+  because: 'cause cuz coz cos bc',
   and: '& + n',
   around: '~ approx approximately roughly',
   half: '½',
@@ -22,8 +25,9 @@ const VARIANTS_BY_WORD = {
   noon: 'midday noontime',
   midnight: 'midnite',
   today: '2day tdy tday',
-  tomorrow: `tmrw tmr tmw tmro tmrow tomo tomoz tomm tomrw tomoro tomorow tommorow
-    tommorrow tommoro 2moro 2morrow 2mrw 2morow`,
+  tomorrow: `tmrw tmr tmw tmro tmrow tmoro tomo tomoz tomm tomrw tomoro tomorow
+    tommorow tommoro tommorro tomarow tommarow tommarrow tamorow tomoroww 2moro
+    2morrow 2mrw 2morow`,
   tonight: 'tonite 2nite 2night tnite tn',
   morning: 'morn mornin mrng',
   afternoon: 'arvo aft',
@@ -110,7 +114,7 @@ const CORRECTABLE_WORDS = [
   ...splitWords(`
     tomorrow tonight morning mornings afternoon afternoons evening evenings
     midnight weekday weekdays weekend weekends everyday minute minutes quarter
-    thirty fifteen twenty twelve eleven except oclock remind reminder please`),
+    thirty fifteen twenty twelve eleven except oclock remind reminder please alarm`),
 ];
 
 const CORRECTLY_SPELLED_WORDS = new Set([
@@ -122,7 +126,7 @@ const CORRECTLY_SPELLED_WORDS = new Set([
 
 /** Matches the first word of "wakeme" or "7amtomorrow", which were typed without a space. */
 export const JOINED_PREFIX =
-  /wake(?=me)|me(?=up\b)|set(?=alarm)|(?:[ap]m|every|next|this)(?=tom|tmr|toni|morn|week|[a-z]{2,6}day)/;
+  /wake(?=me)|me(?=up\b)|set(?=alarm)|(?:[ap]m|every|next|this)(?=tom|tmr|toni|morn|week|[a-z]{2,6}day)|(?:twen|thir|fou?r|fif)ty(?=five)|[a-z]{3,6}(?=thirty|fifteen)/;
 
 /** The keywords that a word can be a typo of, by its length and then its first letter. */
 const CANDIDATE_INDEX: (Map<string, string[]> | undefined)[] = [];

@@ -69,6 +69,10 @@ export function precedesProperNoun(tokens: Token[], span: Span): boolean {
   );
 }
 
+export function startsWithin(span: Span, outerSpan: Span): boolean {
+  return span.start >= outerSpan.start && span.start < outerSpan.end;
+}
+
 export function getTokensBetween(
   tokens: Token[],
   first: Span,

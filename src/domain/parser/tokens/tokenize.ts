@@ -1,7 +1,12 @@
-import { createToken, replaceTokens } from './createToken';
-import { readHomophone, readSplitWord, removeDisfluencies } from './dictation';
-import { readLetterSuffix } from './letterSuffixes';
-import { readHundreds, readNumberWord, readSpokenDecimal } from './numberWords';
+import { createToken } from './createToken';
+import {
+  HOMOPHONE_REWRITES,
+  removeDisfluencies,
+  SPLIT_WORD_REWRITES,
+} from './dictation';
+import { LETTER_SUFFIX_REWRITES } from './letterSuffixes';
+import { COMPOUND_NUMBER_REWRITES, NUMBER_WORD_REWRITES } from './numberWords';
+import { applyRewrites } from './rewrites';
 import { getCanonicalWord, JOINED_PREFIX } from './spelling';
 import type { Token } from './token';
 import { expandWeekdayInitials } from './weekdayInitials';
@@ -15,7 +20,7 @@ const TOKEN_FORMATS = {
   shortDate: /\d\d?\/\d\d?(?:\/\d\d)?/,
   hyphenatedDate: /\d\d?-\d\d?(?:-\d\d|(?= (?:at|@) ?\d))/,
   clock: /\d+(?::\d+)+|\d\d? ?[:;] ?\d\d(?![\d:])/,
-  decimal: /\d+\.\d+|\B\.\d+|\d+,\d(?= ?h)/,
+  decimal: /\d+\.\d+|\B\.\d+(?= ?h)|\d+,\d(?= ?h)/,
   ordinal: /\d+(?:st|nd|rd|th)\b/,
   textingWord: /\b(?:2(?:day|mor+ow?|mrw|nite|night)|b4)\b/,
   number: /\d+/,
@@ -42,13 +47,12 @@ function normalizeCharacters(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-');
 }
 
-/** In order: each reader sees the replacements of the previous ones. */
-const WORD_READERS = [
-  readSplitWord,
-  readNumberWord,
-  readHundreds,
-  readSpokenDecimal,
-  readHomophone,
+/** In order: each set sees the output of the previous ones. */
+const WORD_REWRITES = [
+  SPLIT_WORD_REWRITES,
+  NUMBER_WORD_REWRITES,
+  COMPOUND_NUMBER_REWRITES,
+  HOMOPHONE_REWRITES,
 ];
 
 function normalizeWord(text: string): string {
@@ -86,13 +90,16 @@ function claimQuotedTokens(tokens: Token[], text: string): void {
 }
 
 export function tokenizeRequest(text: string): Token[] {
-  const wordTokens = removeDisfluencies(
-    splitIntoTokens(normalizeCharacters(text)),
+  const rawTokens = splitIntoTokens(normalizeCharacters(text));
+  const wordTokens = WORD_REWRITES.reduce(
+    applyRewrites,
+    removeDisfluencies(rawTokens),
   );
-  for (const reader of WORD_READERS) replaceTokens(wordTokens, reader);
-  // Before the suffixes, so that the "M" in "7 M-F" is not read as minutes.
-  const tokens = expandWeekdayInitials(wordTokens);
-  replaceTokens(tokens, readLetterSuffix);
+  // Initials first, so that the "M" in "7 M-F" is not read as minutes.
+  const tokens = applyRewrites(
+    expandWeekdayInitials(wordTokens),
+    LETTER_SUFFIX_REWRITES,
+  );
   if (/["“'‘]/.test(text)) claimQuotedTokens(tokens, text);
   return tokens;
 }

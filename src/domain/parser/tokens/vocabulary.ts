@@ -29,6 +29,7 @@ export const UNIT_MINUTES = new Map([
 ]);
 
 export const TIME_SUFFIXES = createWordSet('am pm oclock');
+export const RANGE_PREPOSITIONS = createWordSet('from between');
 export const RANGE_WORDS = createWordSet('to until through');
 export const DETERMINERS = createWordSet('a an the my our your his her their');
 export const ALARM_NOUNS = createWordSet(

@@ -47,18 +47,19 @@ function readInitials(token: Token, index: number, tokens: Token[]): string[] {
 
 /** Expands "MWF", "TuTh" and "M-F" to weekday tokens. */
 export function expandWeekdayInitials(tokens: Token[]): Token[] {
-  const result: Token[] = [];
+  if (!tokens.some(({ word }) => INITIALS_WORD.test(word))) return tokens;
+  const expandedTokens: Token[] = [];
   let previousDay = -1;
   tokens.forEach((token, index) => {
     const initials = INITIALS_WORD.test(token.word)
       ? readInitials(token, index, tokens)
       : [];
-    if (initials.length === 0) result.push(token);
+    if (initials.length === 0) expandedTokens.push(token);
     initials.forEach((initial, initialIndex) => {
       const days = DAYS_BY_INITIAL.get(initial) ?? [];
       previousDay = days.find((day) => day > previousDay) ?? days[0] ?? 0;
       const separator = initialIndex === 0 ? token.separator : '';
-      result.push(
+      expandedTokens.push(
         createToken(
           initial.toUpperCase(),
           separator,
@@ -67,5 +68,5 @@ export function expandWeekdayInitials(tokens: Token[]): Token[] {
       );
     });
   });
-  return result;
+  return expandedTokens;
 }
