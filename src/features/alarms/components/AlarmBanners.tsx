@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConnectionBanner } from '~/features/alarms/components/ConnectionBanner';
+import { FullScreenBanner } from '~/features/alarms/components/FullScreenBanner';
 import { PermissionBanner } from '~/features/alarms/components/PermissionBanner';
 import { SnoozeBanner } from '~/features/alarms/components/SnoozeBanner';
 import { UnreadableAlarmsBanner } from '~/features/alarms/components/UnreadableAlarmsBanner';
@@ -12,6 +13,7 @@ export function AlarmBanners(): ReactElement {
   return (
     <>
       <PermissionBanner />
+      <FullScreenBanner />
       {alarms.map((alarm) => (
         <SnoozeBanner key={alarm.id} alarm={alarm} />
       ))}

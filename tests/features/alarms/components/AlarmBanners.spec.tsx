@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { AlarmBanners } from '~/features/alarms/components/AlarmBanners';
 import { reconcileAlarms } from '~/features/alarms/reconcileAlarms';
 import { snoozeAlarm } from '~/features/ringing/ringingActions';
 import { syncWithServer } from '~/features/sync/syncWithServer';
+import { alarmStoreDefinition } from '~/state/alarmStore';
 import { pressButton } from '~tests/support/interactions';
 import { renderScreen } from '~tests/support/renderScreen';
 import {
@@ -23,6 +24,36 @@ async function renderBanners() {
 
 beforeEach(() => {
   runtime = createTestRuntime();
+});
+
+describe('full-screen permission', () => {
+  function setFullScreenPermission(canUseFullScreen: boolean) {
+    runtime.services.alarmScheduler.setDiagnostics({
+      canUseFullScreen,
+      alarmVolume: 1,
+    });
+  }
+
+  it('opens its settings page when it is denied', async () => {
+    setFullScreenPermission(false);
+    await renderBanners();
+
+    await pressButton('Allow');
+
+    expect(runtime.services.alarmScheduler.openedSettingsPages).toEqual([
+      'fullScreen',
+    ]);
+  });
+
+  it('is read again on return to the foreground', async () => {
+    setFullScreenPermission(false);
+    await renderBanners();
+
+    setFullScreenPermission(true);
+    await act(() => runtime.services.lifecycle.setForeground(true));
+
+    expect(screen.queryByText(/lock screen/)).not.toBeOnTheScreen();
+  });
 });
 
 describe('alarm permission', () => {
@@ -81,7 +112,7 @@ describe('unreadable alarms', () => {
     'leaves %d system alarms when the confirmation returns %s',
     async (expectedCount, isConfirmed) => {
       await addUserAlarm(runtime);
-      runtime.alarmStore.setState({ alarms: [], hasUnreadableAlarms: true });
+      runtime.alarmStore.setState(alarmStoreDefinition.recoveryState!);
       runtime.services.dialog.setResponse(isConfirmed);
       await renderBanners();
 
