@@ -6,6 +6,7 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { BackgroundContent } from '~/components/BackgroundContent';
 import { DraftProvider } from '~/features/alarmRequest/DraftProvider';
 import { useRuntime } from '~/hooks/useRuntime';
 import { DeepLinkHandler } from '~/navigation/DeepLinkHandler';
@@ -32,7 +33,9 @@ export function AppNavigation({
     >
       <BottomSheetModalProvider>
         <DraftProvider>
-          <RootStack initialRouteName={isOnboarded ? 'Home' : 'Onboarding'} />
+          <BackgroundContent>
+            <RootStack initialRouteName={isOnboarded ? 'Home' : 'Onboarding'} />
+          </BackgroundContent>
         </DraftProvider>
         {isReady && isOnboarded && <DeepLinkHandler />}
       </BottomSheetModalProvider>

@@ -11,6 +11,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
+import { useHiddenBackground } from '~/components/BackgroundContent';
 import { CreateButton } from '~/features/alarmRequest/CreateButton';
 import { ModalContainer } from '~/features/alarmRequest/ModalContainer';
 import {
@@ -59,6 +60,8 @@ export function RequestSheet({
     useSafeAreaFrame().height - topInset,
   );
   const snapPoints = useMemo(() => [height], [height]);
+
+  useHiddenBackground();
 
   useEffect(() => {
     modalRef.current?.present();
