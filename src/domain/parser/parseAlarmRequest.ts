@@ -1,6 +1,7 @@
 import { getDefaultKind } from '~/domain/alarm';
 
 import { extractLabel } from './label/extractLabel';
+import { claimQuotedTokens } from './label/quotedText';
 import { findIntent } from './mentions/intent';
 import { findUnsupportedReason } from './mentions/unsupportedRequests';
 import { resolveSchedule } from './resolution/resolveSchedule';
@@ -14,21 +15,28 @@ export function analyzeAlarmRequest(text: string, now: Date): ParseResult {
   if (text.length > MAX_REQUEST_LENGTH)
     return { proposal: null, reason: 'too_long' };
   const tokens = tokenizeRequest(text);
+  // Before the quotes are claimed, because a label such as 'nap time' sets the kind too.
+  const intent = findIntent(tokens);
+  claimQuotedTokens(tokens, text);
   const unsupportedReason = findUnsupportedReason(tokens);
   if (unsupportedReason) return { proposal: null, reason: unsupportedReason };
 
-  const intent = findIntent(tokens);
   const resolution = resolveSchedule({ tokens, now }, intent.suggestsMorning);
   if (typeof resolution === 'string')
     return { proposal: null, reason: resolution };
 
-  const { schedule, ...details } = resolution;
-  const proposal = {
-    ...schedule,
-    kind: intent.kind ?? getDefaultKind(schedule.hour),
+  const { hour, minute, date, repeatDays } = resolution.schedule;
+  const proposal: AlarmProposal = {
+    hour,
+    minute,
+    date,
+    repeatDays,
+    kind: intent.kind ?? getDefaultKind(hour),
     label: extractLabel(tokens),
     isKindExplicit: intent.kind !== null,
-    ...details,
+    isDayExplicit: resolution.isDayExplicit,
+    alternatives: resolution.alternatives,
+    ignoredRepeatBounds: resolution.ignoredRepeatBounds,
   };
   return { proposal, reason: null };
 }

@@ -10,6 +10,7 @@ describe('one-off dates', () => {
     ['this time tomorrow', '2027-06-09'],
     ['the day after tomorrow at 4', '2027-06-10'],
     ['in 4 days at 9am', '2027-06-12'],
+    ['tomorrow week at 9', '2027-06-16'],
     ['a week from Thursday at 9', '2027-06-17'],
   ])('reads a relative day: %s', (text, expectedDate) => {
     expect(parseRequest(text)?.date).toEqual(expectedDate);
@@ -18,6 +19,7 @@ describe('one-off dates', () => {
   it.each([
     ['Tuesday 6pm', '2027-06-08'],
     ['Tuesday 6am', '2027-06-15'],
+    ["set Thursday's alarm for 9", '2027-06-10'],
     ['Sunday this weekend at 9', '2027-06-13'],
     ['thrusday at 9', '2027-06-10'],
     ['Friday next week at 9', '2027-06-18'],

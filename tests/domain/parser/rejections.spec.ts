@@ -7,6 +7,7 @@ describe('rejections', () => {
     'tomorrow morning',
     'every Friday for 2 weeks',
     'buy 6 lemons',
+    'flight BA 1145',
     'scan pages 14-30',
     '10 minutes ago',
     'read page 12 tomorrow',

@@ -12,6 +12,7 @@ describe('remarks beside the request', () => {
   it.each([
     ['I dread Fridays, wake me at 8 tomorrow', '2027-06-09 08:00'],
     ['quiz tomorrow, remind me at 9 tonight', '2027-06-08 21:00'],
+    ['alarm at 5am, I overslept yesterday', '2027-06-09 05:00'],
     ['remind me at 6pm that I travel on Friday', '2027-06-08 18:00'],
   ])('prefers the day of the request: %s', (text, expectedDateTime) => {
     expect(parseDateTime(text)).toBe(expectedDateTime);

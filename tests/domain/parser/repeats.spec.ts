@@ -19,6 +19,8 @@ describe('repeats', () => {
     ['Tue–Thu at 8', [2, 3, 4]],
     ['Saturday through Monday at 8', [0, 1, 6]],
     ['MWF 8am', [1, 3, 5]],
+    ['Mo-We 8am', [1, 2, 3]],
+    ['book weekend hotel at 4', []],
     ['T/Th 8am', [2, 4]],
     ['every Friday night at 1', [6]],
     ['a non-repeating alarm at 8am', []],
@@ -32,6 +34,8 @@ describe('repeats', () => {
     ['weekdays except Tue and Wed at 8', [1, 4, 5]],
     ['daily at 8, not on weekends', [1, 2, 3, 4, 5]],
     ['8am except Saturdays', [0, 1, 2, 3, 4, 5]],
+    ['8am weekdays, no Mondays', [2, 3, 4, 5]],
+    ['daily at 8 w/o Sundays', [1, 2, 3, 4, 5, 6]],
   ])('subtracts exceptions: %s', (text, expectedDays) => {
     expect(parseRequest(text)?.repeatDays).toEqual(expectedDays);
   });

@@ -47,6 +47,7 @@ describe('clock times', () => {
     ['ten to midnight', '23:50'],
     ['12 minutes past 7 am', '07:12'],
     ['noon fifteen', '12:15'],
+    ["eight o'five am", '08:05'],
     ['eight fortyfive am', '08:45'],
   ])('reads a spoken time: %s', (text, expectedTime) => {
     expect(parseTime(text)).toEqual(expectedTime);
@@ -84,6 +85,8 @@ describe('clock times', () => {
     ['Friday at 5', '05:00'],
     ['Friday at 4', '16:00'],
     ['at 9', '21:00'],
+    ['have me up by 6', '06:00'],
+    ['3 after noon on Friday', '15:00'],
     ['an am alarm for 9', '09:00'],
     ['set the alarm clock for 9', '21:00'],
     ['let me sleep until 9', '09:00'],

@@ -22,7 +22,7 @@ const COMMAND_PHRASES = compilePatterns(
   'remind me 2',
   'to? let me|us know',
   'give me a shout|nudge|buzz|ring',
-  'give me a heads up',
+  'give? me? a? heads up',
   'that|which|to|it? will|should? go|goes|going off',
   'dont? let me sleep past|until|in?',
   'is there a|any way',

@@ -10,6 +10,7 @@ import {
 } from '../tokens/token';
 import { ALARM_NOUNS, createWordSet } from '../tokens/vocabulary';
 import { claimCommandPhrases } from './commandPhrases';
+import { removeQuotes } from './quotedText';
 
 /** The words that introduce a schedule phrase, as "at about" does in "at about 7". */
 const PREPOSITIONS_BY_ROLE: Partial<Record<Role, Set<string>>> = {
@@ -79,7 +80,8 @@ function splitIntoSegments(tokens: Token[]): Token[][] {
     } else if (segment) {
       segment.push(token);
     } else {
-      segment = [{ ...token, separator: ' ' }];
+      token.separator = ' ';
+      segment = [token];
       segments.push(segment);
     }
   }
@@ -112,15 +114,15 @@ function trimConnectors(tokens: Token[]): Token[] {
     : tokens;
 }
 
-function formatLabel(text: string): string {
-  const unquotedText = text.replace(/["“”]|(\s)['‘]|['’](\s)/g, '$1$2');
-  const balancedText = /\([^)]*$/.test(unquotedText)
-    ? `${unquotedText})`
-    : unquotedText;
-  // A word such as "iPhone" keeps its case.
-  return normalizeLabel(
-    balancedText.replace(/^[a-z](?![A-Z])/, (letter) => letter.toUpperCase()),
-  );
+function closeParenthesis(text: string): string {
+  return text.lastIndexOf('(') > text.lastIndexOf(')') ? `${text})` : text;
+}
+
+/** A word such as "iPhone" keeps its case. */
+function capitalizeLabel(text: string): string {
+  return /^[a-z](?![A-Z])/.test(text)
+    ? text.charAt(0).toUpperCase() + text.slice(1)
+    : text;
 }
 
 /** Builds the label from the words that neither the schedule nor the command claimed. */
@@ -132,8 +134,10 @@ export function extractLabel(tokens: Token[]): string {
     if (hasTopic(segment)) labelTokens.push(...segment);
   }
   if (labelTokens.length === 0) return '';
+  const text = joinText(trimConnectors(labelTokens).slice(0, MAX_LABEL_LENGTH));
   // A code point is at most two code units.
-  return formatLabel(
-    joinText(trimConnectors(labelTokens)).slice(0, 2 * MAX_LABEL_LENGTH),
+  const truncatedText = text.slice(0, 2 * MAX_LABEL_LENGTH);
+  return normalizeLabel(
+    capitalizeLabel(closeParenthesis(removeQuotes(truncatedText))),
   );
 }

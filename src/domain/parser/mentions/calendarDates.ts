@@ -1,5 +1,3 @@
-import { strict as chrono } from 'chrono-node/en';
-
 import { compilePatterns, findMatchAt } from '../tokens/patterns';
 import {
   applyRules,
@@ -20,55 +18,24 @@ import {
   RANGE_WORDS,
   TIME_SUFFIXES,
 } from '../tokens/vocabulary';
-import {
-  type DayMention,
-  getDateAfter,
-  MAX_YEARS_AHEAD,
-  type SingleDay,
-} from './dayMention';
+import type { DayMention, SingleDay } from './dayMention';
+import { parseDate, parseUpcomingDates } from './parseDate';
 
 type DateRule = Rule<SingleDay & Partial<Span>>;
 
-const LEAP_CYCLE_YEARS = 4;
 const YEAR_PHRASES = compilePatterns('<number>', 'of? next year');
 const RANKED_NOUNS = createWordSet(
   'floor street st avenue ave grade hole level try',
 );
 
 const HOLIDAYS = {
-  'christmas|xmas eve': 'december 24',
-  'christmas|xmas day?': 'december 25',
-  'new year eve': 'december 31',
-  'new year day': 'january 1',
-  'valentines day': 'february 14',
-  halloween: 'october 31',
+  'christmas|xmas eve': '24 december',
+  'christmas|xmas day?': '25 december',
+  'new year eve': '31 december',
+  'new year day': '1 january',
+  'valentines day': '14 february',
+  halloween: '31 october',
 };
-
-function parseDate(text: string, now: Date): Date[] {
-  const [result] = chrono.parse(text, now);
-  // chrono-node reads "february 2027" out of the invalid "30 february 2027".
-  if (result?.text !== text || !result.start.isCertain('day')) return [];
-  const date = getDateAfter(result.date(), 0);
-  return date.getFullYear() <= now.getFullYear() + MAX_YEARS_AHEAD
-    ? [date]
-    : [];
-}
-
-/** Returns the occurrences of a date without a year, up to the first one after today. */
-function parseUpcomingDates(
-  formatDate: (year: number) => string,
-  now: Date,
-): Date[] {
-  const dates: Date[] = [];
-  for (
-    let offset = 0;
-    offset <= LEAP_CYCLE_YEARS && !dates.some((date) => date > now);
-    offset += 1
-  ) {
-    dates.push(...parseDate(formatDate(now.getFullYear() + offset), now));
-  }
-  return dates;
-}
 
 const readMonthAndDay: DateRule['read'] = (match, { tokens, now }) => {
   const month = match.tokens.find(({ tag }) => tag === 'month');
@@ -171,14 +138,14 @@ function isHolidayTopic(tokens: Token[], span: Span): boolean {
   );
 }
 
-function createHolidayRule([source, monthAndDay]: [string, string]): DateRule {
+function createHolidayRule([source, dayAndMonth]: [string, string]): DateRule {
   return createRule(source, (match, { tokens, now }) =>
     isHolidayTopic(tokens, match)
       ? null
       : {
           type: 'date',
           candidateDates: parseUpcomingDates(
-            (year) => `${monthAndDay} ${year}`,
+            (year) => `${dayAndMonth} ${year}`,
             now,
           ),
         },

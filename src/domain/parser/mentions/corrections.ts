@@ -38,15 +38,28 @@ function startsScheduleTerm(tokens: Token[], start: number): boolean {
   );
 }
 
+/** True for the "no" in "weekdays, no Fridays". */
+function startsException(tokens: Token[], { start }: Span): boolean {
+  const next = tokens[start + 1];
+  return (
+    tokens[start]?.word === 'no' &&
+    next?.separator === ' ' &&
+    /days$|^weekend$/.test(next.word) &&
+    tokens
+      .slice(0, start)
+      .some(({ word }) => /^(day|daily|weekday)$/.test(word))
+  );
+}
+
 /** Claims "no wait" and "I mean" where a new time or day follows. */
-export function claimCorrectionMarkers(context: ParseContext): void {
+export function claimCorrectionMarkers({ tokens }: ParseContext): void {
   // Right to left, so that each marker in "no wait, sorry, 8" sees the next one.
-  for (const match of findMatches(
-    context.tokens,
-    CORRECTION_MARKERS,
-  ).reverse()) {
-    if (startsScheduleTerm(context.tokens, match.end))
-      setRole(context.tokens, match, 'correction');
+  for (const match of findMatches(tokens, CORRECTION_MARKERS).reverse()) {
+    if (
+      startsScheduleTerm(tokens, match.end) &&
+      !startsException(tokens, match)
+    )
+      setRole(tokens, match, 'correction');
   }
 }
 
@@ -64,11 +77,12 @@ export function isCorrectedBy(
 function isNegated(tokens: Token[], mention: Span): boolean {
   let index = mention.start - 1;
   while (hasWord(tokens[index], PREPOSITIONS)) index -= 1;
-  const phrase = `${tokens[index - 1]?.word} ${tokens[index]?.word}`;
+  const word = tokens[index]?.word;
+  const previousWord = tokens[index - 1]?.word;
   return (
-    phrase.endsWith(' not') ||
-    phrase === 'instead of' ||
-    phrase === 'rather than'
+    word === 'not' ||
+    (previousWord === 'instead' && word === 'of') ||
+    (previousWord === 'rather' && word === 'than')
   );
 }
 

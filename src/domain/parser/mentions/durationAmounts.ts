@@ -37,7 +37,8 @@ function isClockNotation(
   if (count === undefined || unit?.word !== 'hour') return false;
   if (
     /^(\d{3,4}|0\d|\d\d\.\d\d)$/.test(count.word) ||
-    tokens[start - 1]?.word === 'at'
+    tokens[start - 1]?.word === 'at' ||
+    (unit.text === 'h' && tokens[start + 2]?.role === 'day')
   )
     return true;
   return (
@@ -151,6 +152,14 @@ const AMOUNT_RULES = compileRules<Amount>([
   ),
   createAmountRule('a|an? <unit> and a? half', (unit) => 1.5 * unit),
   createAmountRule('a|an|1? hour and a? quarter', () => 75),
+  createAmountRule(
+    '<number> and? 1/4 hour',
+    (count) => count * MINUTES_PER_HOUR + 15,
+  ),
+  createAmountRule(
+    '<number> and? 3/4 hour',
+    (count) => count * MINUTES_PER_HOUR + 45,
+  ),
   createAmountRule('3 quarter of? an? hour', () => 45),
   createAmountRule('3/4 of? an? hour', () => 45),
   createAmountRule('a|1? quarter|1/4 of? an? hour', () => 15),
@@ -160,6 +169,10 @@ const AMOUNT_RULES = compileRules<Amount>([
   createRule('<number>|an hour and? <number>', readHoursWithBareMinutes),
   createRule('<number>|<decimal>|a|an|another more? <unit>', readCountedUnits),
   createRule('in <number>', readBareDelay),
+  createRule('in hour', ({ start }) => ({
+    minutes: MINUTES_PER_HOUR,
+    start: start + 1,
+  })),
   createRule('nap|timer|snooze for? <number>', (match, context) =>
     (match.values[0] ?? 0) > 12 ? readBareDelay(match, context) : null,
   ),

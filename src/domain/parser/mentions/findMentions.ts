@@ -1,4 +1,5 @@
-import { type ParseContext, sortByStart, type Span } from '../tokens/token';
+import { sortByStart } from '../sortBy';
+import type { ParseContext, Span } from '../tokens/token';
 import { findCalendarDates } from './calendarDates';
 import type { ClockTime } from './clockTime';
 import { claimCorrectionMarkers } from './corrections';

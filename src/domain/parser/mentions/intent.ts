@@ -9,12 +9,13 @@ export type Intent = {
 };
 
 const WAKE_PHRASES = compilePatterns(
-  'wake|wakes|waking|woken|woke|awake|awakened',
+  'wake|wakes|waking|woken|woke|awake|awakened|awoken|rouse',
   'get|gets|getting|be|im me|us? up',
   'out of bed',
-  'need|want me|us up',
-  'sleep in? past|until',
+  'need|want|have|walk|make me|us up',
+  'sleep in? past|until|later',
   'rise and shine',
+  'to rise at|by',
   'oversleep',
 );
 
@@ -42,11 +43,7 @@ const NOUN_MODIFIERS = createWordSet(
   'the rake tea annual sick parental maternity paternity',
 );
 
-export function findIntent(allTokens: Token[]): Intent {
-  // A quoted label, such as 'nap time', sets the kind too.
-  const tokens = allTokens.map((token) =>
-    token.role ? { ...token, role: null } : token,
-  );
+export function findIntent(tokens: Token[]): Intent {
   const wake =
     findMatchAt(tokens, 0, WAKE_OPENINGS) ??
     findMatches(tokens, WAKE_PHRASES)[0];

@@ -18,8 +18,8 @@ import { type ClockTime, readClockTime } from './clockTime';
 export const TIME_PREPOSITIONS = createWordSet(
   'at by around until before past than',
 );
-export const HEDGES = createWordSet(
-  'like about around exactly maybe say precisely oh',
+const HEDGES = createWordSet(
+  'like about around exactly maybe say precisely oh you know early',
 );
 
 export const IDENTIFIER_NOUNS = createWordSet(`
@@ -127,6 +127,14 @@ function endsAlarmPhrase(tokens: Token[], index: number): boolean {
   );
 }
 
+/** True if the number after `index` identifies something, as in "room 412" and "flight UA 1230". */
+function precedesIdentifier(tokens: Token[], index: number): boolean {
+  const isCode =
+    /^[A-Z]{2}$/.test(tokens[index]?.text ?? '') &&
+    isContentWord(tokens[index]);
+  return hasWord(tokens[isCode ? index - 1 : index], IDENTIFIER_NOUNS);
+}
+
 function isUnclaimedNumber(token: Token | undefined): boolean {
   return token?.tag === 'number' && token.role === null;
 }
@@ -149,7 +157,7 @@ function isTimeInContext(tokens: Token[], time: ClockTime): boolean {
     return true;
   if (time.format === 'pair')
     return time.hour <= 24 && !hasWord(previous, DECIMAL_PREFIXES);
-  if (hasWord(previous, IDENTIFIER_NOUNS)) return false;
+  if (precedesIdentifier(tokens, previousIndex)) return false;
 
   const isAlarmObject = hasWord(
     tokens[previous?.word === 'for' ? previousIndex - 1 : previousIndex],

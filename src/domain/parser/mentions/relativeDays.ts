@@ -21,6 +21,7 @@ function createDayRule(
 const RELATIVE_DAY_RULES = compileRules([
   createDayRule('the? day after tomorrow|next', 'date', [2]),
   createDayRule('overmorrow', 'date', [2]),
+  createDayRule('tomorrow week', 'date', [8]),
   createDayRule('tomorrow', 'tomorrow', [1]),
   createDayRule('the? next|following day', 'tomorrow', [1]),
   // A time that is already past today rolls to the next day.

@@ -10,7 +10,7 @@ const SUBJECTS = 'i|im|ive|ill|we|she|he|they';
 
 const STATEMENT_WORDS = compilePatterns(
   SUBJECTS,
-  'is|are|was|were|its|has|had|didnt|starts|opens|closes',
+  'is|are|was|were|its|thats|has|had|didnt|starts|opens|closes',
 );
 
 /** Dictation has no punctuation, so these words start a clause too. */

@@ -11,7 +11,7 @@ import {
   type Span,
   type Token,
 } from '../tokens/token';
-import { createWordSet } from '../tokens/vocabulary';
+import { ALARM_NOUNS, createWordSet } from '../tokens/vocabulary';
 
 type WeekdayItem = { days: number[]; isPlural: boolean };
 
@@ -24,7 +24,7 @@ const LIST_CONNECTORS = createWordSet('and or on every also plus the');
 const HOMONYM_PREFIXES = createWordSet('the some my i get of');
 const HOMONYM_SUFFIXES = createWordSet(`
   cream screen block lotion salutation salutations hat glasses rise rises sets
-  tan lamp nav prep test exam practice tutor tutoring study scores down`);
+  tan lamp nav prep test exam practice tutor tutoring study scores down an`);
 const EVENT_NAME_PREFIXES = createWordSet('black cyber good ash palm easter');
 
 function getDayRange(firstDay: number, lastDay: number): WeekdayItem {
@@ -38,10 +38,13 @@ function getDayRange(firstDay: number, lastDay: number): WeekdayItem {
   };
 }
 
+function hasApostrophe(token: Token | undefined): boolean {
+  return token !== undefined && /['’]s$/i.test(token.text);
+}
+
 export function isPossessive(tokens: Token[], span: Span): boolean {
   return (
-    /['’]s$/i.test(tokens[span.end - 1]?.text ?? '') &&
-    precedesContentWord(tokens, span)
+    hasApostrophe(tokens[span.end - 1]) && precedesContentWord(tokens, span)
   );
 }
 
@@ -70,9 +73,12 @@ function readWeekday(
     (hasWord(previous, HOMONYM_PREFIXES) ||
       hasWord(tokens[match.end], HOMONYM_SUFFIXES));
   if (isHomonym || /^we['’]d$/i.test(token.text)) return null;
+  const namesAlarm =
+    hasApostrophe(token) && hasWord(tokens[match.end], ALARM_NOUNS);
   return {
     days: [token.value],
-    isPlural: token.word.endsWith('s') && !isPossessive(tokens, match),
+    isPlural:
+      token.word.endsWith('s') && !namesAlarm && !isPossessive(tokens, match),
   };
 }
 

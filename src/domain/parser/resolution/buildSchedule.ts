@@ -6,6 +6,7 @@ import { MINUTE_MS } from '~/domain/zonedTime';
 import type { ClockTime } from '../mentions/clockTime';
 import { getDateAfter, type SingleDay } from '../mentions/dayMention';
 import type { DayPeriod } from '../mentions/dayPeriods';
+import { sortBy } from '../sortBy';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../tokens/vocabulary';
 import type { AlternativeReading } from '../types';
 import { resolveHour } from './resolveHour';
@@ -129,14 +130,6 @@ function buildSchedules(
   }));
 }
 
-function getFirstInstant(
-  request: ScheduleRequest,
-  hour: number,
-  now: Date,
-): number {
-  return getRingTimes(request, hour, now)[0]?.getTime() ?? Number.MAX_VALUE;
-}
-
 /** Returns null if the requested time is in the past. */
 export function buildClockReadings(
   request: ScheduleRequest,
@@ -153,11 +146,9 @@ export function buildClockReadings(
     hasFutureDay: repeat !== null || !isToday,
   });
 
-  const [hour = 0] = hours.sort(
-    (first, second) =>
-      getFirstInstant(request, first, now) -
-      getFirstInstant(request, second, now),
-  );
+  const [hour = 0] = sortBy(hours, (candidateHour) => [
+    getRingTimes(request, candidateHour, now)[0]?.getTime() ?? Number.MAX_VALUE,
+  ]);
 
   const [schedule, otherDaySchedule] = buildSchedules(request, hour, now);
   if (!schedule) return null;

@@ -1,7 +1,6 @@
 import type { Mentions } from '../mentions/findMentions';
 import { isPossessive } from '../mentions/weekdayLists';
 import {
-  getTokensBetween,
   hasWord,
   isContentWord,
   precedesContentWord,
@@ -14,14 +13,6 @@ import { ALARM_NOUNS, createWordSet, DETERMINERS } from '../tokens/vocabulary';
 const TOPIC_PREPOSITIONS = createWordSet('about re regarding');
 const DAY_MODIFIERS = createWordSet('this next the my');
 const NAME_INTRODUCERS = createWordSet('for called named labeled titled');
-
-export function countContentWordsBetween(
-  tokens: Token[],
-  first: Span,
-  second: Span,
-): number {
-  return getTokensBetween(tokens, first, second).filter(isContentWord).length;
-}
 
 /** True for "Monday's report" and "the Friday meeting", but not for "a daily workout alarm". */
 function isAttributive(tokens: Token[], span: Span): boolean {
@@ -41,12 +32,12 @@ function isAttributive(tokens: Token[], span: Span): boolean {
 /** True for "prepare Monday's report", but not for "an alarm for Monday's flight". */
 function isTaskObject(tokens: Token[], span: Span): boolean {
   const precedingTokens = tokens.slice(Math.max(0, span.start - 3), span.start);
-  const isWeeklyAdjective =
-    tokens[span.start]?.word === 'weekly' &&
+  const isRepeatAdjective =
+    /^week(ly|end)$/i.test(tokens[span.start]?.text ?? '') &&
     isContentWord(tokens[span.start - 1]) &&
     precedesContentWord(tokens, span);
   return (
-    (isWeeklyAdjective || isAttributive(tokens, span)) &&
+    (isRepeatAdjective || isAttributive(tokens, span)) &&
     precedingTokens.some(
       (token) => isContentWord(token) || TOPIC_PREPOSITIONS.has(token.word),
     )

@@ -8,6 +8,8 @@ const DAY_QUALIFIERS = createWordSet(
   'starting beginning from until through except not skip',
 );
 
+const PAST_TENSE_WORDS = createWordSet('didnt overslept missed yesterday');
+
 function isInRemark(mention: Span, remarks: Span[]): boolean {
   return remarks.some((remark) => startsWithin(mention, remark));
 }
@@ -30,6 +32,14 @@ function isQualifiedDay(tokens: Token[], { start }: Span): boolean {
   return tokens
     .slice(Math.max(0, start - 2), start)
     .some(({ word }) => DAY_QUALIFIERS.has(word));
+}
+
+/** True for a remark about the past, and for the message in "remind me at 5 that I fly tomorrow". */
+function isUnrelatedRemark(tokens: Token[], { start, end }: Span): boolean {
+  return (
+    tokens[start - 1]?.word === 'that' ||
+    tokens.slice(start, end).some(({ word }) => PAST_TENSE_WORDS.has(word))
+  );
 }
 
 /** Removes the 7 in "I leave at 7, so wake me at 6". A remark's time applies only if the request has none. */
@@ -74,9 +84,9 @@ export function removeRemarkDays(
   const hasRequestedDay = [...days, ...weekdayLists].some(
     (day) => !isInRemark(day, remarks) && !isQualifiedDay(tokens, day),
   );
-  // "Remind me at 5 that I fly tomorrow" rings today.
+
   const ignoredRemarks = remarks.filter(
-    ({ start }) => hasRequestedDay || tokens[start - 1]?.word === 'that',
+    (remark) => hasRequestedDay || isUnrelatedRemark(tokens, remark),
   );
   return {
     ...mentions,

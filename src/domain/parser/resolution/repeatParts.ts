@@ -26,7 +26,7 @@ export type RepeatParts = {
 };
 
 const EXCEPTION_PREFIXES = compilePatterns(
-  'but? except|not|never|without|skip|skipping for|on|including? the?',
+  'but? except|no|not|never|without|skip|skipping for|on|including? the?',
   'but|bar|accept|expect for|on?',
   'other than on?',
   'apart|aside from on?',

@@ -6,6 +6,7 @@ import {
 } from '../mentions/dayMention';
 import type { Mentions } from '../mentions/findMentions';
 import type { WeekdayList } from '../mentions/weekdayLists';
+import { sortBy } from '../sortBy';
 import { compilePatterns, findMatchAt } from '../tokens/patterns';
 import {
   areListed,
@@ -14,7 +15,6 @@ import {
   isContentWord,
   type ParseContext,
   setRole,
-  sortByStart,
   type Span,
   type Token,
 } from '../tokens/token';
@@ -127,14 +127,13 @@ export function selectDay(
     readWeekday(context, list, isInNextWeek),
   );
 
-  const [day, ...otherDays] = removeRetracted(
-    tokens,
-    sortByStart([...mentions.days, ...weekdays]),
-  ).sort(
-    (first, second) =>
-      getDistance(tokens, first, time) - getDistance(tokens, second, time) ||
-      PRECEDENCE.indexOf(first.type) - PRECEDENCE.indexOf(second.type) ||
-      second.start - first.start,
+  const [day, ...otherDays] = sortBy(
+    removeRetracted(tokens, [...mentions.days, ...weekdays]),
+    (mention) => [
+      getDistance(tokens, mention, time),
+      PRECEDENCE.indexOf(mention.type),
+      -mention.start,
+    ],
   );
   if (!day)
     return isInNextWeek

@@ -1,7 +1,14 @@
 import { removeRetracted } from '../mentions/corrections';
 import type { DayPeriod, PeriodMention } from '../mentions/dayPeriods';
-import { precedesContentWord, type Span, type Token } from '../tokens/token';
-import { countContentWordsBetween, isTaskTopic } from './labelDays';
+import { sortBy } from '../sortBy';
+import {
+  getTokensBetween,
+  isContentWord,
+  precedesContentWord,
+  type Span,
+  type Token,
+} from '../tokens/token';
+import { isTaskTopic } from './labelDays';
 
 /** True for the "night" in "at 10 book a table for Friday night". */
 function describesOtherDay(
@@ -36,14 +43,13 @@ export function selectPeriod(
   time: Span,
   suggestsMorning: boolean,
 ): DayPeriod | null {
-  const [mention] = removeRetracted(tokens, periods)
-    .filter((period) => !describesOtherDay(tokens, period, time))
-    .sort(
-      (first, second) =>
-        Number(first.isInLabel) - Number(second.isInLabel) ||
-        countContentWordsBetween(tokens, first, time) -
-          countContentWordsBetween(tokens, second, time),
-    );
+  const candidates = removeRetracted(tokens, periods).filter(
+    (period) => !describesOtherDay(tokens, period, time),
+  );
+  const [mention] = sortBy(candidates, (period) => [
+    Number(period.isInLabel),
+    getTokensBetween(tokens, period, time).filter(isContentWord).length,
+  ]);
   if (!mention) return null;
   return mention.isInLabel
     ? getPeriodHint(tokens, mention, suggestsMorning)

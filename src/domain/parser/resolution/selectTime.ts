@@ -1,6 +1,7 @@
 import type { ClockTime } from '../mentions/clockTime';
 import { isCorrectedBy, removeRetracted } from '../mentions/corrections';
 import type { Mentions } from '../mentions/findMentions';
+import { sortBy } from '../sortBy';
 import {
   areListed,
   getTokensBetween,
@@ -127,11 +128,10 @@ export function selectTime(
   ).filter(
     (time, index, allTimes) => !isFalseStart(tokens, time, allTimes[index + 1]),
   );
-  const [time, ...otherTimes] = times.sort(
-    (first, second) =>
-      getTimeRank(tokens, second) - getTimeRank(tokens, first) ||
-      first.start - second.start,
-  );
+  const [time, ...otherTimes] = sortBy(times, (mention) => [
+    -getTimeRank(tokens, mention),
+    mention.start,
+  ]);
   if (!time) return null;
   if (
     hasListedPeriods(tokens, mentions) ||

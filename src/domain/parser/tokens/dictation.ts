@@ -21,14 +21,20 @@ export function removeDisfluencies(tokens: Token[]): Token[] {
       token.word === previousWord && STUTTERED_WORDS.has(token.word);
     if (!isHesitation && !isStutter) {
       // The commas in "seven, uh, fifteen" belong to the hesitation.
-      fluentTokens.push(
-        followsHesitation ? { ...token, separator: ' ' } : token,
-      );
+      if (followsHesitation) token.separator = ' ';
+      fluentTokens.push(token);
       previousWord = token.word;
     }
     followsHesitation = isHesitation;
   }
   return fluentTokens;
+}
+
+/** True for "2 after noon", and false for "ten after noon". */
+function isSplitAfternoon({ start }: Match, tokens: Token[]): boolean {
+  return !/^(minute|quarter|half|ten|twenty|[1-5][05])$/.test(
+    tokens[start - 1]?.word ?? '',
+  );
 }
 
 /** "p.m." is "pm", and "week days" is "weekday". */
@@ -44,6 +50,12 @@ export const SPLIT_WORD_REWRITES = compileRewrites({
   'week end|ends': 'weekend',
   'week night|nights': 'weeknight',
   'school nights': 'weeknight',
+  'after noon': rewriteIf(isSplitAfternoon, 'afternoon'),
+  'double oh|o|zero': '00',
+  'w o': 'without',
+  'we r': 'were',
+  'one|1 on one|1': 'one-on-one',
+
   'bi weekly': 'biweekly',
   'thank you': 'thanks',
 });

@@ -1,13 +1,22 @@
+import { sortBy } from '../sortBy';
 import { registerTerm } from './termIds';
 import type { Span, Token } from './token';
 import { splitWords } from './vocabulary';
 
-type Slot = { termIds: number[]; isOptional: boolean };
+type Slot = { termIds: number[]; isOptional: boolean; minTermLength: number };
 
-type Pattern = { index: number; slots: Slot[] };
+type Pattern = {
+  index: number;
+  slots: Slot[];
+  /** The required slot that `findMatches` scans for. */
+  anchorIndex: number;
+};
 
-/** Indexed by term id: the patterns whose match can start with that term. */
-export type PatternSet = (Pattern[] | undefined)[];
+export type PatternSet = {
+  patterns: Pattern[];
+  /** Indexed by term id. */
+  patternsByAnchor: (Pattern[] | undefined)[];
+};
 
 export type Match = Span & {
   patternIndex: number;
@@ -17,10 +26,21 @@ export type Match = Span & {
 };
 
 function compileSlot(source: string): Slot {
+  const terms = source.replace('?', '').split('|');
   return {
-    termIds: source.replace('?', '').split('|').map(registerTerm),
+    termIds: terms.map(registerTerm),
     isOptional: source.endsWith('?'),
+    minTermLength: Math.min(...terms.map(({ length }) => length)),
   };
+}
+
+function compilePattern(source: string, index: number): Pattern {
+  const slots = splitWords(source).map(compileSlot);
+  // Long words are rare, so they cause the fewest match attempts.
+  const lengths = slots.map((slot) =>
+    slot.isOptional ? 0 : slot.minTermLength,
+  );
+  return { index, slots, anchorIndex: lengths.indexOf(Math.max(...lengths)) };
 }
 
 /**
@@ -28,18 +48,13 @@ function compileSlot(source: string): Slot {
  * `|` separates alternatives, `?` makes a slot optional and `<tag>` matches a token's tag.
  */
 export function compilePatterns(...sources: string[]): PatternSet {
-  const patternSet: PatternSet = [];
-  sources.forEach((source, index) => {
-    const slots = splitWords(source).map(compileSlot);
-    const firstSlots = slots.slice(
-      0,
-      slots.findIndex((slot) => !slot.isOptional) + 1,
-    );
-    for (const termId of new Set(firstSlots.flatMap((slot) => slot.termIds))) {
-      (patternSet[termId] ??= []).push({ index, slots });
-    }
-  });
-  return patternSet;
+  const patterns = sources.map(compilePattern);
+  const patternsByAnchor: PatternSet['patternsByAnchor'] = [];
+  for (const pattern of patterns) {
+    for (const termId of pattern.slots[pattern.anchorIndex]?.termIds ?? [])
+      (patternsByAnchor[termId] ??= []).push(pattern);
+  }
+  return { patterns, patternsByAnchor };
 }
 
 /** Matches unclaimed tokens only. Optional slots are greedy. */
@@ -70,41 +85,48 @@ function matchPattern(
   };
 }
 
+/** Adds the matches of `patterns` that can have their anchor at `tokenIndex`. */
 function collectMatches(
   tokens: Token[],
-  start: number,
+  tokenIndex: number,
   patterns: Pattern[],
   matches: Match[],
 ): void {
   for (const pattern of patterns) {
-    const match = matchPattern(tokens, start, pattern);
-    if (match) matches.push(match);
+    const firstStart = Math.max(0, tokenIndex - pattern.anchorIndex);
+    for (let start = firstStart; start <= tokenIndex; start += 1) {
+      const match = matchPattern(tokens, start, pattern);
+      if (match) matches.push(match);
+    }
   }
 }
 
-/** Returns every match that starts from `firstIndex` to `lastIndex`, in text order, and claims nothing. */
+/** Returns the matches in text order, and claims nothing. They can overlap or repeat. */
 export function findMatches(
   tokens: Token[],
-  patternSet: PatternSet,
-  firstIndex = 0,
-  lastIndex = tokens.length - 1,
+  { patternsByAnchor }: PatternSet,
 ): Match[] {
   const matches: Match[] = [];
-  for (let start = firstIndex; start <= lastIndex; start += 1) {
-    const token = tokens[start];
+  for (let index = 0; index < tokens.length; index += 1) {
+    const token = tokens[index];
     if (token?.role !== null) continue;
-    const wordPatterns = patternSet[token.wordId];
-    const tagPatterns = patternSet[token.tagId];
-    if (wordPatterns) collectMatches(tokens, start, wordPatterns, matches);
-    if (tagPatterns) collectMatches(tokens, start, tagPatterns, matches);
+    const wordPatterns = token.wordId && patternsByAnchor[token.wordId];
+    const tagPatterns = token.tagId && patternsByAnchor[token.tagId];
+    if (wordPatterns) collectMatches(tokens, index, wordPatterns, matches);
+    if (tagPatterns) collectMatches(tokens, index, tagPatterns, matches);
   }
-  return matches;
+  return sortBy(matches, ({ start, patternIndex }) => [start, patternIndex]);
 }
 
+/** Returns the match of the first pattern that matches at `start`. */
 export function findMatchAt(
   tokens: Token[],
   start: number,
-  patternSet: PatternSet,
+  { patterns }: PatternSet,
 ): Match | undefined {
-  return findMatches(tokens, patternSet, start, start)[0];
+  for (const pattern of patterns) {
+    const match = matchPattern(tokens, start, pattern);
+    if (match) return match;
+  }
+  return undefined;
 }

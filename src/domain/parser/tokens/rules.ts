@@ -1,16 +1,11 @@
+import { sortBy, sortByStart } from '../sortBy';
 import {
   compilePatterns,
   findMatches,
   type Match,
   type PatternSet,
 } from './patterns';
-import {
-  type ParseContext,
-  type Role,
-  setRole,
-  sortByStart,
-  type Span,
-} from './token';
+import { type ParseContext, type Role, setRole, type Span } from './token';
 
 export type Rule<T> = {
   source: string;
@@ -38,14 +33,11 @@ export function applyRules<T extends object>(
   { rules, patterns }: RuleSet<T>,
 ): (T & Span)[] {
   const matches = findMatches(context.tokens, patterns);
-  if (matches.length === 0) return [];
-  matches.sort(
-    (first, second) =>
-      first.patternIndex - second.patternIndex || first.start - second.start,
-  );
-
   const mentions: (T & Span)[] = [];
-  for (const match of matches) {
+  for (const match of sortBy(matches, ({ patternIndex, start }) => [
+    patternIndex,
+    start,
+  ])) {
     if (match.tokens.some((token) => token.role !== null)) continue;
     const value = rules[match.patternIndex]?.read(match, context);
     if (!value) continue;

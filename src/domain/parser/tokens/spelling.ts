@@ -13,7 +13,9 @@ const VARIANTS_BY_WORD = {
   and: '& + n',
   around: '~ approx approximately roughly',
   half: '½',
-  quarter: '¼ quarters qtr quater',
+  '1/4': '¼',
+  '3/4': '¾',
+  quarter: 'quarters qtr quater',
   past: 'passed',
   before: 'b4',
   until: 'till til untill',
@@ -61,8 +63,8 @@ const VARIANTS_BY_WORD = {
   november: 'nov',
   december: 'dec',
   sec: 'secs seconds',
-  minute: 'min mins minutes mns minits',
-  hour: 'hr hrs hours houres hous',
+  minute: 'min mins minutes mns minits mints minuts',
+  hour: 'hr hrs hours houres hous huors hors horus',
   day: 'days',
   week: 'weeks wk wks',
   month: 'months',
@@ -70,7 +72,7 @@ const VARIANTS_BY_WORD = {
   forty: 'fourty',
   alarm: 'alarms alam alrm alarn alaram larm',
   reminder: 'reminders',
-  wake: 'wakeup awaken waken wke',
+  wake: 'wakeup awaken waken wke wak',
   labeled: 'labelled',
   recurring: 'reoccurring reoccuring recurrent repeated',
   repeat: 'repeats recur recurs',
@@ -126,7 +128,7 @@ const CORRECTLY_SPELLED_WORDS = new Set([
 
 /** Matches the first word of "wakeme" or "7amtomorrow", which were typed without a space. */
 export const JOINED_PREFIX =
-  /wake(?=me)|me(?=up\b)|set(?=alarm)|(?:[ap]m|every|next|this)(?=tom|tmr|toni|morn|week|[a-z]{2,6}day)|(?:twen|thir|fou?r|fif)ty(?=five)|[a-z]{3,6}(?=thirty|fifteen)/;
+  /wake(?=me)|me(?=up\b)|set(?=alarm)|(?:[ap]m|every|next|this)(?=tom|tmr|toni|morn|week|[a-z]{2,6}day)|(?:twen|thir|fou?r|fif)ty(?=five)|(?:five|six|seven|eight|nine|ten)(?=thirty|fifteen)|o(?=['’]five)/;
 
 /** The keywords that a word can be a typo of, by its length and then its first letter. */
 const CANDIDATE_INDEX: (Map<string, string[]> | undefined)[] = [];

@@ -100,9 +100,3 @@ export function joinText(tokens: Token[]): string {
     '',
   );
 }
-
-export function sortByStart<T extends Span>(spans: T[]): T[] {
-  return spans.length < 2
-    ? spans
-    : [...spans].sort((first, second) => first.start - second.start);
-}

@@ -13,6 +13,8 @@ import { expandWeekdayInitials } from './weekdayInitials';
 
 /** In order of precedence. */
 const TOKEN_FORMATS = {
+  joinedPrefix: JOINED_PREFIX,
+  word: /[a-zÀ-\u1fff]+(?:['’‘`´][a-z]+)*/,
   amount: /[$£€#]\d+(?:[.,]\d+)*|\d+(?:\.\d+)?[%°]/,
   phoneNumber: /(?:1-)?(?:\d{3}-)+\d{4}/,
   yearFirstDate: /\d{4}[-/.]\d\d?[-/.]\d\d?/,
@@ -24,10 +26,8 @@ const TOKEN_FORMATS = {
   ordinal: /\d+(?:st|nd|rd|th)\b/,
   textingWord: /\b(?:2(?:day|mor+ow?|mrw|nite|night)|b4)\b/,
   number: /\d+/,
-  joinedPrefix: JOINED_PREFIX,
-  word: /[a-zÀ-\u1fff]+(?:['’‘`´][a-z]+)*/,
   symbol:
-    /[@&+~½¼]|[\u2100-\u2fff\u3040-\ufe0f][\u200d\u2100-\u2fff\u3040-\ufe0f]*/,
+    /[@&+~½¼¾]|[\u2100-\u2fff\u3040-\ufe0f][\u200d\u2100-\u2fff\u3040-\ufe0f]*/,
 };
 
 const TOKEN_PATTERN = new RegExp(
@@ -39,7 +39,9 @@ const TOKEN_PATTERN = new RegExp(
 
 const FULLWIDTH_OFFSET = 0xfee0;
 
+/** Maps fullwidth characters and dashes to ASCII. */
 function normalizeCharacters(text: string): string {
+  if (!/[\u2010-\uff5e]/.test(text)) return text;
   return text
     .replace(/[\uff01-\uff5e]/g, (character) =>
       String.fromCharCode(character.charCodeAt(0) - FULLWIDTH_OFFSET),
@@ -55,11 +57,16 @@ const WORD_REWRITES = [
   HOMOPHONE_REWRITES,
 ];
 
+/** The characters inside a token that its word omits, as in "o'clock" and "7 : 30". */
+const IGNORED_CHARACTERS = /['’‘`´ ]/g;
+
 function normalizeWord(text: string): string {
-  const word = /^\w+$/.test(text)
-    ? text
-    : text.replace(/['’‘`´ ]/g, '').replace(',', '.');
-  return getCanonicalWord(word.toLowerCase());
+  const word = text.toLowerCase();
+  return getCanonicalWord(
+    /\W/.test(word)
+      ? word.replace(IGNORED_CHARACTERS, '').replace(',', '.')
+      : word,
+  );
 }
 
 function splitIntoTokens(text: string): Token[] {
@@ -72,23 +79,6 @@ function splitIntoTokens(text: string): Token[] {
   });
 }
 
-/** Quoted words are the label, whatever they contain, unless they are only a time. */
-function claimQuotedTokens(tokens: Token[], text: string): void {
-  const start = tokens.findIndex(({ separator }) => /["“'‘]$/.test(separator));
-  if (start === -1) return;
-  const closingIndex = tokens.findIndex(
-    ({ separator }, index) => index > start && /["”'’]/.test(separator),
-  );
-  const isClosedAtEnd = start > 0 && /["”'’]\W*$/.test(text);
-  if (closingIndex === -1 && !isClosedAtEnd) return;
-  const quotedTokens = tokens.slice(
-    start,
-    closingIndex === -1 ? undefined : closingIndex,
-  );
-  if (quotedTokens.every(({ word }) => /^(\d|[ap]m$)/.test(word))) return;
-  for (const token of quotedTokens) token.role = 'label';
-}
-
 export function tokenizeRequest(text: string): Token[] {
   const rawTokens = splitIntoTokens(normalizeCharacters(text));
   const wordTokens = WORD_REWRITES.reduce(
@@ -96,10 +86,8 @@ export function tokenizeRequest(text: string): Token[] {
     removeDisfluencies(rawTokens),
   );
   // Initials first, so that the "M" in "7 M-F" is not read as minutes.
-  const tokens = applyRewrites(
+  return applyRewrites(
     expandWeekdayInitials(wordTokens),
     LETTER_SUFFIX_REWRITES,
   );
-  if (/["“'‘]/.test(text)) claimQuotedTokens(tokens, text);
-  return tokens;
 }

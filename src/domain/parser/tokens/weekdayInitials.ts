@@ -2,7 +2,33 @@ import { createToken } from './createToken';
 import type { Token } from './token';
 import { WEEKDAY_NAMES } from './vocabulary';
 
-const INITIALS_WORD = /^(su)?m?(tu?)?w?(th|t|r)?f?(sa?)?(su?)?$/;
+/** Sunday can start or end the week. */
+const INITIALS_IN_WEEK_ORDER = [
+  ['su'],
+  ['m'],
+  ['t', 'tu'],
+  ['w'],
+  ['t', 'th', 'r'],
+  ['f'],
+  ['s', 'sa'],
+  ['s', 'su'],
+];
+
+/** Every word that lists days in week order, such as "mwf". */
+const INITIALS_WORDS = new Set([
+  'mo',
+  'we',
+  'fr',
+  ...INITIALS_IN_WEEK_ORDER.reduce(
+    (words, initials) =>
+      words.flatMap((word) => [
+        word,
+        ...initials.map((initial) => word + initial),
+      ]),
+    [''],
+  ),
+]);
+
 const INITIAL = /su|sa|tu|th|[mtwrfs]/g;
 const WORDS_THAT_LOOK_LIKE_INITIALS =
   /^(sum|mr|mt|m|w|t|r|f|wt|wtf|rf|mrt|tsa|msa|rsa|fsa)s?$/;
@@ -11,12 +37,15 @@ const WORDS_THAT_LOOK_LIKE_INITIALS =
 const DAYS_BY_INITIAL = new Map(
   Object.entries({
     m: [1],
+    mo: [1],
     t: [2, 4],
     tu: [2],
     w: [3],
+    we: [3],
     th: [4],
     r: [4],
     f: [5],
+    fr: [5],
     s: [6, 7],
     sa: [6],
     su: [0, 7],
@@ -47,11 +76,11 @@ function readInitials(token: Token, index: number, tokens: Token[]): string[] {
 
 /** Expands "MWF", "TuTh" and "M-F" to weekday tokens. */
 export function expandWeekdayInitials(tokens: Token[]): Token[] {
-  if (!tokens.some(({ word }) => INITIALS_WORD.test(word))) return tokens;
+  if (!tokens.some(({ word }) => INITIALS_WORDS.has(word))) return tokens;
   const expandedTokens: Token[] = [];
   let previousDay = -1;
   tokens.forEach((token, index) => {
-    const initials = INITIALS_WORD.test(token.word)
+    const initials = INITIALS_WORDS.has(token.word)
       ? readInitials(token, index, tokens)
       : [];
     if (initials.length === 0) expandedTokens.push(token);
