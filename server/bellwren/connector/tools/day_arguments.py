@@ -19,16 +19,18 @@ DAYS_FROM_MONDAY = (1, 2, 3, 4, 5, 6, 0)
 DAYS_BY_NAME = {
     name[:length]: day for day, name in enumerate(DAY_NAMES) for length in range(2, len(name) + 1)
 }
+EVERY_DAY_WORDS = ("all", "daily", "day", "days", "everyday")
 DAY_GROUPS = {
     "weekday": [1, 2, 3, 4, 5],
     "weekend": [0, 6],
-    **{word: list(ALL_DAYS) for word in ("all", "daily", "day", "everyday")},
+    **{word: list(ALL_DAYS) for word in EVERY_DAY_WORDS},
 }
 RELATIVE_DATES = {"today": dt.timedelta(0), "tomorrow": dt.timedelta(days=1)}
 
 DATE_PATTERN = re.compile(r"(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})")
-RANGE_SEPARATOR = re.compile(r" ?[-\u2013] ?| (?:to|through) ")
-LIST_ITEM = re.compile(r"[\w-]+")
+RANGE_SEPARATOR = re.compile(r"\.?(?: ?[-\u2010-\u2015] ?| (?:to|through) )")
+# Other punctuation stays in the term, so that "mon..fri" is rejected and not read as two days.
+LIST_ITEM = re.compile(r"""[^ ,;/&+"'()\[\]]+""")
 FILLER_WORDS = {"and", "every", "on"}
 
 
@@ -62,7 +64,10 @@ def split_terms(item: object) -> list[str]:
     """Split "Mon to Wed and Friday" into "mon-wed" and "friday". Returns at least one term."""
     text = " ".join(item.lower().split()) if isinstance(item, str) else ""
     words = LIST_ITEM.findall(RANGE_SEPARATOR.sub("-", text))
-    return [word for word in words if word not in FILLER_WORDS] or [text]
+    terms = [word.removesuffix(".") for word in words if word not in FILLER_WORDS]
+    # "all weekdays" and "weekend days" do not mean every day.
+    specific_terms = [term for term in terms if term not in EVERY_DAY_WORDS]
+    return specific_terms or terms or [text]
 
 
 def expand_days(term: str) -> list[int]:
