@@ -1,8 +1,8 @@
 import datetime as dt
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, model_validator
 
 from bellwren.alarms.models import MAX_LABEL_LENGTH, AlarmKind, AlarmStatus, DeviceFailReason
 from bellwren.schemas import ApiModel
@@ -36,6 +36,12 @@ class AlarmState(ApiModel):
     status: AlarmStatus
     fail_reason: DeviceFailReason | None = None
     inactive_reason: Literal["disabled", "elapsed"] | None = None
+
+    @model_validator(mode="after")
+    def set_default_inactive_reason(self) -> Self:
+        if self.status == "cancelled" and self.inactive_reason is None:
+            self.inactive_reason = "disabled"
+        return self
 
 
 class AlarmSnapshot(ApiModel):

@@ -33,6 +33,12 @@ def test_inactive_alarm_stays_listed_without_a_ring_time(
     assert (alarm["inactive_reason"], alarm["next_ring_at"]) == (reason, None)
 
 
+def test_cancelled_alarm_without_an_inactive_reason_is_disabled(tools, device_client, set_alarm_id):
+    device_client.send_snapshot([build_inactive_state(set_alarm_id, reason=None)])
+
+    assert tools.get_alarm_status(set_alarm_id)["alarm"]["inactive_reason"] == "disabled"
+
+
 def test_absent_alarm_is_deleted(tools, device_client, set_alarm_id):
     device_client.send_snapshot([])
 
