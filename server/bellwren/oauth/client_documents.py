@@ -13,8 +13,7 @@ from bellwren.clock import get_current_time
 from bellwren.database import begin_transaction
 from bellwren.oauth.clients import ClientMetadata, find_client
 from bellwren.oauth.models import OAuthClient
-from bellwren.oauth.redirect_uris import parse_uri
-from bellwren.oauth.settings import get_oauth_settings
+from bellwren.oauth.redirect_uris import has_allowed_origin, parse_uri
 
 logger = logging.getLogger(__name__)
 
@@ -41,7 +40,7 @@ def is_allowed_document_url(url: str) -> bool:
     parts = parse_uri(url)
     return (
         parts is not None
-        and f"{parts.scheme}://{parts.netloc}" in get_oauth_settings().client_metadata_origins
+        and has_allowed_origin(url)
         and parts.path not in ("", "/")
         and {".", ".."}.isdisjoint(unquote(parts.path).split("/"))
     )

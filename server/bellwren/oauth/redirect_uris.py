@@ -1,6 +1,8 @@
 import re
 from urllib.parse import SplitResult, urlsplit
 
+from bellwren.oauth.settings import get_oauth_settings
+
 MAX_URI_LENGTH = 1024
 
 # The characters of RFC 3986 without "#". Browsers and urlsplit() disagree about the host of a URI
@@ -56,6 +58,16 @@ def is_allowed_redirect_uri(uri: str) -> bool:
     if parts.scheme == "http":
         return parts.hostname in LOOPBACK_HOSTS
     return parts.scheme not in BROWSER_SCHEMES
+
+
+def is_loopback_uri(uri: str) -> bool:
+    parts = urlsplit(uri)
+    return parts.scheme == "http" and parts.hostname in LOOPBACK_HOSTS
+
+
+def has_allowed_origin(uri: str) -> bool:
+    parts = urlsplit(uri)
+    return f"{parts.scheme}://{parts.netloc}" in get_oauth_settings().client_metadata_origins
 
 
 def normalize_redirect_uri(uri: str) -> str:

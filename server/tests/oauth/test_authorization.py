@@ -1,3 +1,7 @@
+import html
+import re
+from urllib.parse import parse_qsl, urlsplit
+
 import pytest
 from sqlalchemy import select
 
@@ -21,11 +25,15 @@ from tests.oauth.support import (
 )
 
 
-def assert_error_redirect(response, expected_error):
-    parameters = get_redirect_parameters(response)
+def assert_error_url(url, expected_error, expected_redirect_uri=REDIRECT_URI):
+    parameters = dict(parse_qsl(urlsplit(url).query))
     del parameters["error_description"]
-    assert response.location.startswith(f"{REDIRECT_URI}?")
+    assert url.startswith(f"{expected_redirect_uri}?")
     assert parameters == {"error": expected_error, "state": STATE, "iss": ISSUER}
+
+
+def assert_error_redirect(response, expected_error):
+    assert_error_url(response.location, expected_error)
 
 
 def test_allow_redirects_with_code_state_and_issuer(client, device, client_id):
@@ -45,6 +53,10 @@ def test_final_redirect_makes_the_browser_use_get(client, device, client_id, dec
 
 def test_cancel_redirects_with_access_denied(client, page_path):
     assert_error_redirect(client.get(f"{page_path}/continue"), "access_denied")
+
+
+def test_cancel_link_does_not_redirect_a_browser_that_has_not_opened_the_page(app, page_path):
+    assert app.test_client().get(f"{page_path}/continue").location == page_path
 
 
 def test_no_code_is_issued_before_allow(client, device, page_path):
@@ -101,10 +113,33 @@ def test_optional_and_unknown_parameters_are_accepted(client, device, client_id,
     ],
     ids=str,
 )
-def test_invalid_request_redirects_with_issuer(client, auth_method, parameters, expected_error):
+def test_invalid_request_redirects_to_an_allowed_origin_with_issuer(
+    client, oauth_settings, auth_method, parameters, expected_error
+):
+    oauth_settings.client_metadata_origins = ["https://assistant.test"]
     client_id = register_client(client, token_endpoint_auth_method=auth_method)
 
     assert_error_redirect(request_authorization(client, client_id, **parameters), expected_error)
+
+
+def test_invalid_request_redirects_to_a_loopback_uri(client):
+    redirect_uri = "http://localhost:8787/callback"
+    client_id = register_client(client, redirect_uris=[redirect_uri])
+
+    response = request_authorization(client, client_id, redirect_uri=None, code_challenge="short")
+
+    assert_error_url(response.location, "invalid_request", redirect_uri)
+
+
+@pytest.mark.parametrize("redirect_uri", [REDIRECT_URI, "other-app://localhost/callback"])
+def test_invalid_request_links_to_an_untrusted_uri_without_redirecting(client, redirect_uri):
+    client_id = register_client(client, redirect_uris=[redirect_uri])
+
+    response = request_authorization(client, client_id, redirect_uri=None, code_challenge="short")
+
+    assert (response.status_code, response.location) == (400, None)
+    [link_url] = re.findall(r'<a [^>]*href="([^"]+)"', response.text)
+    assert_error_url(html.unescape(link_url), "invalid_request", redirect_uri)
 
 
 @pytest.mark.parametrize(

@@ -2,6 +2,7 @@ from flask import render_template, url_for
 from flask.typing import ResponseReturnValue
 
 from bellwren.oauth.models import SignInRequest
+from bellwren.oauth.redirect_uris import get_redirect_host
 from bellwren.oauth.sign_in.errors import SignInError
 from bellwren.pairing.words import CODE_WORD_COUNT, WORDS
 
@@ -27,8 +28,14 @@ def render_sign_in(sign_in: SignInRequest, entered_text: str = "", error_message
     )
 
 
-def render_error(error: SignInError) -> ResponseReturnValue:
-    return render_template("sign_in/error.html", error=error), error.status_code
+def render_error(error: SignInError, return_url: str | None = None) -> ResponseReturnValue:
+    page = render_template(
+        "sign_in/error.html",
+        error=error,
+        return_url=return_url,
+        return_host=get_redirect_host(return_url) if return_url else None,
+    )
+    return page, error.status_code
 
 
 def describe_wrong_code(words: list[str]) -> str:

@@ -13,6 +13,7 @@ from bellwren.authentication import allow_anonymous, declare_authentication_poli
 from bellwren.credentials import generate_secret
 from bellwren.database import UNAVAILABLE_ERRORS
 from bellwren.oauth.metadata import get_issuer
+from bellwren.oauth.redirect_uris import has_allowed_origin, is_loopback_uri
 from bellwren.oauth.server import IncomingRequest, authorization_server
 from bellwren.oauth.settings import get_oauth_settings
 from bellwren.oauth.sign_in import errors, pages, service
@@ -99,7 +100,8 @@ def get_state(sign_in_id: UUID) -> ResponseReturnValue:
 @declare_authentication_policy("browser_secret")
 def return_to_client(sign_in_id: UUID) -> ResponseReturnValue:
     sign_in = service.get_sign_in(sign_in_id, get_browser_secret())
-    if sign_in.state == "code_entered":
+    # Without the cookie, the browser followed a link from elsewhere, which must not redirect.
+    if sign_in.state == "code_entered" or not get_browser_secret():
         return redirect_to_page(sign_in_id)
     return service.create_client_redirect(sign_in)
 
@@ -119,11 +121,15 @@ def add_security_headers(response: Response) -> Response:
 
 @blueprint.errorhandler(OAuth2Error)
 def handle_oauth_error(error: OAuth2Error) -> ResponseReturnValue:
+    page_error = errors.InvalidAuthorizationError(f"{error.error}: {error.description}")
     # Authlib sets redirect_uri only after it has matched a registered one.
-    if error.redirect_uri:
-        return authorization_server.handle_error_response(request, error)
-    detail = f"{error.error}: {error.description}"
-    return pages.render_error(errors.InvalidAuthorizationError(detail))
+    if not error.redirect_uri:
+        return pages.render_error(page_error)
+    client_redirect = authorization_server.handle_error_response(request, error)
+    if is_loopback_uri(error.redirect_uri) or has_allowed_origin(error.redirect_uri):
+        return client_redirect
+    # Anyone can register a URI, so following it would be an open redirect (RFC 9700, 4.11.2).
+    return pages.render_error(page_error, return_url=client_redirect.location)
 
 
 blueprint.register_error_handler(errors.SignInError, pages.render_error)

@@ -6,4 +6,5 @@
 {% block content %}
 <p>{{ error.explanation }}</p>
 {% if error.args %}<p class="detail"><code>{{ error }}</code></p>{% endif %}
+{% if return_url %}<a class="button" href="{{ return_url }}">Go to {{ return_host }}</a>{% endif %}
 {% endblock %}
