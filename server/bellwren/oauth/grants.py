@@ -9,6 +9,7 @@ from bellwren.credentials import hash_secret
 from bellwren.oauth import token_store
 from bellwren.oauth.metadata import CLIENT_AUTH_METHODS, get_resource_url
 from bellwren.oauth.models import AuthorizationCode, OAuthClient, RefreshToken
+from bellwren.oauth.redirect_uris import is_loopback_uri
 
 AUTHORIZATION_CODE_LIFETIME = timedelta(minutes=5)
 
@@ -87,6 +88,9 @@ class RefreshTokenGrant(rfc6749.RefreshTokenGrant[OAuthClient, UUID, RefreshToke
 
     def revoke_refresh_token_tokens(self, refresh_token: str, client: OAuthClient) -> None:
         """Reuse after the grace period means that two parties hold the token (RFC 9700, 4.14)."""
+        # Each process of a desktop client, such as Codex, keeps the token that it last saw.
+        if any(map(is_loopback_uri, client.redirect_uris)):
+            return
         token = token_store.find_credential(RefreshToken, refresh_token)
         if token and token.is_past_grace_period and token.check_client(client):
             token_store.revoke_tokens(token.connection_id)

@@ -5,7 +5,13 @@ import pytest
 
 from bellwren.connections.service import revoke_connection
 from bellwren.oauth.access_tokens import decode_access_token
-from tests.oauth.support import post_ping, refresh_tokens, register_client
+from tests.oauth.support import (
+    REDIRECT_URI,
+    connect_assistant,
+    post_ping,
+    refresh_tokens,
+    register_client,
+)
 
 
 def test_refresh_rotates_the_refresh_token(client, assistant):
@@ -53,6 +59,18 @@ def test_reuse_after_the_grace_period_revokes_the_newer_token(client, assistant,
 
     response = refresh_tokens(client, assistant, refresh_token=newer_token)
     assert response.json["error"] == "invalid_grant"
+
+
+def test_stale_token_of_a_desktop_client_does_not_revoke_the_newer_token(
+    client, device, time_machine
+):
+    client_id = register_client(client, redirect_uris=[REDIRECT_URI, "http://localhost/callback"])
+    assistant = connect_assistant(client, device, client_id)
+    newer_token = refresh_tokens(client, assistant).json["refresh_token"]
+    time_machine.move_to(timedelta(minutes=61))
+
+    assert refresh_tokens(client, assistant).json["error"] == "invalid_grant"
+    assert refresh_tokens(client, assistant, refresh_token=newer_token).status_code == 200
 
 
 def test_refresh_ignores_scopes_that_were_not_granted(client, assistant):
