@@ -1,38 +1,60 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { MINUTE_MS, type ZonedTime } from '~/domain/zonedTime';
 import { useRuntime } from '~/hooks/useRuntime';
+import type { Services } from '~/services';
+import type { Unsubscribe } from '~/services/types';
+
+type TimeStore = {
+  getSnapshot: () => ZonedTime;
+  subscribe: (onChange: () => void) => Unsubscribe;
+};
+
+/** Caches the time, because React requires consecutive snapshots to be identical. */
+function createTimeStore(
+  { clock, lifecycle }: Services,
+  intervalMs: number,
+): TimeStore {
+  function readTime(): ZonedTime {
+    const { instant, timeZone } = clock.getNow();
+    return { instant: instant - (instant % intervalMs), timeZone };
+  }
+  const getDelayMs = (): number =>
+    intervalMs - (clock.getNow().instant % intervalMs);
+  let snapshot = readTime();
+
+  function subscribe(onChange: () => void): Unsubscribe {
+    function refreshSnapshot(): void {
+      const time = readTime();
+      if (shallow(time, snapshot)) return;
+      snapshot = time;
+      onChange();
+    }
+
+    let timer = setTimeout(function handleTick() {
+      timer = setTimeout(handleTick, getDelayMs());
+      refreshSnapshot();
+    }, getDelayMs());
+    // Timers are suspended in the background.
+    const unsubscribe = lifecycle.onChange(refreshSnapshot);
+    refreshSnapshot();
+
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }
+
+  return { getSnapshot: () => snapshot, subscribe };
+}
 
 /** Returns the current time rounded down to `intervalMs`, and renders when it changes. */
 export function useCurrentTime(intervalMs: number = MINUTE_MS): ZonedTime {
-  const { clock, lifecycle } = useRuntime().services;
-
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const getDelayMs = (): number =>
-        intervalMs - (clock.getNow().instant % intervalMs);
-      let timer = setTimeout(function handleTick() {
-        timer = setTimeout(handleTick, getDelayMs());
-        onChange();
-      }, getDelayMs());
-      // Timers are suspended in the background.
-      const unsubscribe = lifecycle.onChange(onChange);
-
-      return () => {
-        clearTimeout(timer);
-        unsubscribe();
-      };
-    },
-    [clock, intervalMs, lifecycle],
+  const { services } = useRuntime();
+  const { getSnapshot, subscribe } = useMemo(
+    () => createTimeStore(services, intervalMs),
+    [intervalMs, services],
   );
-
-  const instant = useSyncExternalStore(
-    subscribe,
-    () => Math.floor(clock.getNow().instant / intervalMs) * intervalMs,
-  );
-  const timeZone = useSyncExternalStore(
-    subscribe,
-    () => clock.getNow().timeZone,
-  );
-  return useMemo(() => ({ instant, timeZone }), [instant, timeZone]);
+  return useSyncExternalStore(subscribe, getSnapshot);
 }

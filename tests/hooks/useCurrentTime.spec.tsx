@@ -10,12 +10,12 @@ const MINUTE_START = Date.parse('2027-01-13T14:20:00-05:00');
 async function renderUseCurrentTime() {
   const runtime = createTestRuntime();
   runtime.services.clock.setTime('2027-01-13T14:20:45-05:00');
-  const { result } = await renderHook(() => useCurrentTime(), {
+  const { rerender, result } = await renderHook(() => useCurrentTime(), {
     wrapper: ({ children }) => (
       <RuntimeContext value={runtime}>{children}</RuntimeContext>
     ),
   });
-  return { ...runtime.services, result };
+  return { ...runtime.services, rerender, result };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -28,6 +28,15 @@ it('updates at the start of the next minute', async () => {
   await act(() => jest.advanceTimersByTime(15_000));
 
   expect(result.current.instant).toBe(MINUTE_START + MINUTE_MS);
+});
+
+it('returns the cached time until the timer fires', async () => {
+  const { clock, rerender, result } = await renderUseCurrentTime();
+
+  clock.advanceBy(15_000);
+  await rerender({});
+
+  expect(result.current.instant).toBe(MINUTE_START);
 });
 
 it('updates the instant and time zone on return to the foreground', async () => {
