@@ -12,9 +12,24 @@ function removeExcessAlarms(alarms: Alarm[]): Alarm[] {
   return alarms.filter((alarm) => !excessAlarms.includes(alarm));
 }
 
+function getRequestKey(alarm: Alarm): string {
+  const { connectionId, hour, minute, date, repeatDays, label } = alarm;
+  return JSON.stringify([connectionId, hour, minute, date, repeatDays, label]);
+}
+
+/** True if `candidate` is an earlier, failed attempt at the same request as `alarm`. */
+function isFailedAttempt(candidate: Alarm, alarm: Alarm): boolean {
+  return (
+    candidate.status === 'failed' &&
+    candidate.systemAlarmId === null &&
+    alarm.enabled &&
+    getRequestKey(candidate) === getRequestKey(alarm)
+  );
+}
+
 /**
- * Replaces, adds or (for null) removes one alarm. The list is ordered from the
- * least to the most recently changed.
+ * Replaces, adds or (for null) removes one alarm. An alarm also replaces its
+ * failed attempts. The list is ordered from the least to the most recently changed.
  */
 export function replaceAlarm(
   alarms: Alarm[],
@@ -22,5 +37,10 @@ export function replaceAlarm(
   alarm: Alarm | null,
 ): Alarm[] {
   const otherAlarms = alarms.filter(({ id }) => id !== alarmId);
-  return alarm ? removeExcessAlarms([...otherAlarms, alarm]) : otherAlarms;
+  if (!alarm) return otherAlarms;
+
+  return removeExcessAlarms([
+    ...otherAlarms.filter((candidate) => !isFailedAttempt(candidate, alarm)),
+    alarm,
+  ]);
 }

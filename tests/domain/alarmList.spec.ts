@@ -29,3 +29,36 @@ it("never drops the user's alarms", () => {
 
   expect(replaceAlarm(alarms, 'new', newAlarm)).toEqual([...alarms, newAlarm]);
 });
+
+describe('a failed alarm', () => {
+  const failedAlarm = buildAlarm({
+    id: 'failed',
+    status: 'failed',
+    systemAlarmId: null,
+  });
+
+  it('is replaced by a repetition of its request', () => {
+    const newAlarm = buildAlarm({ id: 'new' });
+
+    expect(replaceAlarm([failedAlarm], 'new', newAlarm)).toEqual([newAlarm]);
+  });
+
+  it.each([
+    { minute: 1 },
+    { label: 'Train' },
+    { connectionId: 'other' },
+    { enabled: false },
+  ])('is kept beside an alarm with %j', (overrides) => {
+    const newAlarm = buildAlarm({ id: 'new', ...overrides });
+
+    expect(replaceAlarm([failedAlarm], 'new', newAlarm)).toContain(failedAlarm);
+  });
+
+  it('is kept if it is suspended', () => {
+    const suspendedAlarm = { ...failedAlarm, systemAlarmId: 'system-2' };
+
+    expect(
+      replaceAlarm([suspendedAlarm], 'new', buildAlarm({ id: 'new' })),
+    ).toContain(suspendedAlarm);
+  });
+});
