@@ -61,7 +61,7 @@ test('shows the reason of a failure', async () => {
   await addUserAlarm(runtime);
   await renderActivity();
 
-  expect(screen.getByText('Alarms are off for this app.')).toBeOnTheScreen();
+  expect(screen.getByText('Alarms were off for this app.')).toBeOnTheScreen();
 });
 
 test('follows the 24-hour setting', async () => {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '~/domain/zonedTime';
+import { DAY_MS, MINUTE_MS } from '~/domain/zonedTime';
 import { HomeScreen } from '~/screens/HomeScreen';
 import { pressButton } from '~tests/support/interactions';
 import { renderScreen } from '~tests/support/renderScreen';
@@ -92,6 +92,15 @@ it('shows a failed alarm in preference to a later activity event', async () => {
   await renderHome();
 
   expect(screen.getByText("9:30 AM alarm isn't set")).toBeOnTheScreen();
+});
+
+it('stops flagging a failed one-off a day after its time', async () => {
+  runtime.services.alarmScheduler.setError(new Error('schedule failed'));
+  await addUserAlarm(runtime);
+  runtime.services.clock.advanceBy(2 * DAY_MS);
+  await renderHome();
+
+  expect(screen.queryByText('Needs attention')).not.toBeOnTheScreen();
 });
 
 it.each([

@@ -5,7 +5,7 @@ import { formatTime } from '~/domain/timeFormat';
 import { toInstant, type ZonedTime } from '~/domain/zonedTime';
 import {
   CANCEL_FAILURE_TEXT,
-  FAIL_REASON_TEXT,
+  PAST_FAIL_REASON_TEXT,
 } from '~/features/alarms/failReasonText';
 
 const VERBS: Record<ActivityAction, string> = {
@@ -67,5 +67,5 @@ export function describeActivityFailure(event: ActivityEvent): string | null {
   const { failReason } = event;
   if (failReason === 'scheduler_error' && isRemoval(event))
     return CANCEL_FAILURE_TEXT;
-  return failReason && FAIL_REASON_TEXT[failReason];
+  return failReason && PAST_FAIL_REASON_TEXT[failReason];
 }

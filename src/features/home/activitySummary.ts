@@ -1,9 +1,10 @@
 import type { ActivityEvent } from '~/domain/activity';
 import type { Alarm } from '~/domain/alarm';
 import { formatTimeAgo } from '~/domain/dateFormat';
+import { isInPast } from '~/domain/schedule';
 import { capitalizeText, formatCount } from '~/domain/textFormat';
 import { formatTime } from '~/domain/timeFormat';
-import type { ZonedTime } from '~/domain/zonedTime';
+import { DAY_MS, type ZonedTime } from '~/domain/zonedTime';
 import { describeActivityEvent } from '~/features/activity/activityText';
 
 export type ActivitySummary = {
@@ -12,11 +13,16 @@ export type ActivitySummary = {
   subtitle: string;
 };
 
+/** Omits a one-off that was due more than a day ago, which needs no more attention. */
 function summarizeFailures(
   alarms: Alarm[],
+  now: ZonedTime,
   is24Hour: boolean,
 ): ActivitySummary | null {
-  const failedAlarms = alarms.filter(({ status }) => status === 'failed');
+  const oneDayAgo = { ...now, instant: now.instant - DAY_MS };
+  const failedAlarms = alarms.filter(
+    (alarm) => alarm.status === 'failed' && !isInPast(alarm, oneDayAgo),
+  );
   const latestAlarm = failedAlarms.at(-1);
   if (!latestAlarm) return null;
 
@@ -37,7 +43,7 @@ export function summarizeActivity(
   now: ZonedTime,
   is24Hour: boolean,
 ): ActivitySummary {
-  const failureSummary = summarizeFailures(alarms, is24Hour);
+  const failureSummary = summarizeFailures(alarms, now, is24Hour);
   if (failureSummary) return failureSummary;
 
   if (!latestEvent) {
