@@ -5,6 +5,7 @@ import {
   pressButton,
   renderTypedRequest,
 } from '~tests/features/alarmRequest/support';
+import { buildAlarm } from '~tests/support/builders';
 import {
   addUserAlarms,
   createTestRuntime,
@@ -149,6 +150,19 @@ describe('a typed request', () => {
       expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
     },
   );
+
+  it('says how many alarms to turn off above the limit', async () => {
+    const runtime = createTestRuntime();
+    runtime.alarmStore.setState({
+      alarms: Array.from({ length: 7 }, (_, index) =>
+        buildAlarm({ id: `alarm-${index}` }),
+      ),
+    });
+
+    await renderTypedRequest('7am', runtime);
+
+    expect(screen.getByText('Turn 3 off')).toBeOnTheScreen();
+  });
 
   it('offers Settings while the alarm permission is denied', async () => {
     const runtime = createTestRuntime();
