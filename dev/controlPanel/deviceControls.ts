@@ -32,6 +32,13 @@ const INITIAL_STATE: DeviceState = {
   lastNotification: null,
 };
 
+const SETTINGS_DIALOG = {
+  title: 'Phone settings',
+  message: 'Allow alarms and notifications for Bellwren?',
+  confirmLabel: 'Allow',
+  cancelLabel: 'Cancel',
+};
+
 /** Rings due alarms, and keeps the state of the fakes across page reloads. */
 export function startDeviceControls(services: PreviewServices): DeviceControls {
   const { alarmScheduler, billing, lifecycle, network, notifier } = services;
@@ -63,6 +70,14 @@ export function startDeviceControls(services: PreviewServices): DeviceControls {
       lastNotification: notifier.postedNotifications.at(-1) ?? null,
     });
   }
+
+  alarmScheduler.openSettings = async () => {
+    if (!(await services.dialog.confirm(SETTINGS_DIALOG))) return;
+    updateDevice({
+      alarmPermission: 'granted',
+      notificationPermission: 'granted',
+    });
+  };
 
   updateDevice(store.getState());
   setInterval(pollFakes, POLL_INTERVAL_MS);

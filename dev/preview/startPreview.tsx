@@ -6,6 +6,7 @@ import { createRuntime } from '~/state/runtime';
 import { addSampleAlarm } from '~dev/controlPanel/addSampleAlarm';
 import { ControlPanel } from '~dev/controlPanel/ControlPanel';
 import { startDeviceControls } from '~dev/controlPanel/deviceControls';
+import { openExternalLinksInNewTab } from '~dev/preview/externalLinks';
 import { PreviewDialogHost } from '~dev/preview/PreviewDialogHost';
 import { PreviewLayout } from '~dev/preview/PreviewLayout';
 import { createPreviewServices } from '~dev/preview/previewServices';
@@ -16,6 +17,7 @@ export function startPreview(serverUrl: string): ReactElement {
   const controls = startDeviceControls(services);
   const runtime = createRuntime(services);
   startSync(runtime);
+  openExternalLinksInNewTab();
 
   const controlPanel = (
     <ControlPanel
