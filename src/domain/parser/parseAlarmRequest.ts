@@ -10,11 +10,19 @@ import type { AlarmProposal, ParseResult } from './types';
 
 export const MAX_REQUEST_LENGTH = 500;
 
+/** Limits numbers and day names, because resolution compares them in pairs. */
+const MAX_TAGGED_TOKEN_COUNT = 32;
+
 /** Returns the alarm that `text` asks for, or the reason there is none. Reads the local fields of `now`. */
 export function analyzeAlarmRequest(text: string, now: Date): ParseResult {
   if (text.length > MAX_REQUEST_LENGTH)
     return { proposal: null, reason: 'too_long' };
   const tokens = tokenizeRequest(text);
+  if (
+    tokens.filter(({ tag }) => tag !== 'word').length > MAX_TAGGED_TOKEN_COUNT
+  )
+    return { proposal: null, reason: 'too_long' };
+
   // Before the quotes are claimed, because a label such as 'nap time' sets the kind too.
   const intent = findIntent(tokens);
   claimQuotedTokens(tokens, text);

@@ -3,6 +3,7 @@ import { parseDateTime, parseRequest } from '~tests/domain/parser/support';
 describe('one-off dates', () => {
   it.each([
     ['4pm', '2027-06-08'],
+    ['4pm like yesterday', '2027-06-08'],
     ['3:10pm', '2027-06-09'],
     ['today at 9am', '2027-06-09'],
     ['tommorow 4pm', '2027-06-09'],

@@ -14,6 +14,8 @@ describe('durations', () => {
     ['in one point five hours', '2027-06-08 16:40'],
     ['in a hundred and ten minutes', '2027-06-08 17:00'],
     ['rice in 18', '2027-06-08 15:28'],
+    ['2 hours ahead', '2027-06-08 17:10'],
+    ['in like 8', '2027-06-08 15:18'],
     ['in 1¼ hours', '2027-06-08 16:25'],
     ['in ¾ hour', '2027-06-08 15:55'],
     ['in 20-25 minutes', '2027-06-08 15:30'],

@@ -5,6 +5,7 @@ describe('labels', () => {
   it.each([
     'Could you please set an alarm for 7am, thanks',
     'hey wake me up at like six tomorrow',
+    'good night, wake me at 6',
     'I need a new alarm that goes off every Monday at 9',
   ])('is empty for a plain command: %s', (text) => {
     expect(parseRequest(text)?.label).toBe('');
@@ -37,6 +38,7 @@ describe('labels', () => {
 
   it.each([
     ['pack sun hat at 4pm', 'Pack sun hat'],
+    ['fold sun loungers at 4pm', 'Fold sun loungers'],
     ["print Friday's slides at 4pm", "Print Friday's slides"],
     ['at 9pm iron a shirt for tomorrow', 'Iron a shirt for tomorrow'],
     ['evening walk at 7', 'Evening walk'],

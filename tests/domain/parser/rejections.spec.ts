@@ -84,6 +84,11 @@ describe('rejections', () => {
     expect(getReason('7am'.padEnd(MAX_REQUEST_LENGTH + 1))).toBe('too_long');
   });
 
+  it('returns too_long above 32 numbers and day names', () => {
+    expect(getReason('7am '.repeat(32))).toBeNull();
+    expect(getReason('7am '.repeat(33))).toBe('too_long');
+  });
+
   it('proposes nothing for a rejected request', () => {
     expect(parseRequest('every other Monday at 7')).toBeNull();
   });

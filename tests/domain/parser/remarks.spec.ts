@@ -22,6 +22,7 @@ describe('remarks beside the request', () => {
     ['I fly on Friday so wake me at 5', '2027-06-11 05:00'],
     ['we sail in the morning, set an alarm for 4', '2027-06-09 04:00'],
     ['my class is at 7pm, set an alarm', '2027-06-08 19:00'],
+    ['I must get up tonight, alarm at 10', '2027-06-08 22:00'],
   ])(
     'supplies the part that the request omits: %s',
     (text, expectedDateTime) => {

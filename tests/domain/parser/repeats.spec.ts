@@ -34,6 +34,7 @@ describe('repeats', () => {
     ['weekdays except Tue and Wed at 8', [1, 4, 5]],
     ['daily at 8, not on weekends', [1, 2, 3, 4, 5]],
     ['8am except Saturdays', [0, 1, 2, 3, 4, 5]],
+    ['8am weekdays save Friday', [1, 2, 3, 4]],
     ['8am weekdays, no Mondays', [2, 3, 4, 5]],
     ['daily at 8 w/o Sundays', [1, 2, 3, 4, 5, 6]],
   ])('subtracts exceptions: %s', (text, expectedDays) => {

@@ -1,5 +1,11 @@
-import { compilePatterns, findMatches } from '../tokens/patterns';
-import { hasWord, setRole, startsClause, type Token } from '../tokens/token';
+import { compilePatterns, findMatchAt, findMatches } from '../tokens/patterns';
+import {
+  hasWord,
+  precedesContentWord,
+  setRole,
+  startsClause,
+  type Token,
+} from '../tokens/token';
 import { ALARM_NOUNS, createWordSet } from '../tokens/vocabulary';
 
 const CREATE_VERBS =
@@ -44,6 +50,11 @@ const COMMAND_PHRASES = compilePatterns(
   'with the|a? label|name|title|note|message of?',
   'called|named|labeled|titled|entitled as?',
   'that|which says|reads',
+);
+
+const GREETINGS = compilePatterns(
+  'good morning|afternoon|evening|night',
+  'goodnight',
 );
 
 /** Alarms that are the topic of a task, as in "test the smoke alarm". */
@@ -93,4 +104,7 @@ export function claimCommandPhrases(tokens: Token[]): void {
   for (const match of findMatches(tokens, COMMAND_PHRASES))
     setRole(tokens, match, 'command');
   claimAlarmNoun(tokens);
+  const greeting = findMatchAt(tokens, 0, GREETINGS);
+  if (greeting && !precedesContentWord(tokens, greeting))
+    setRole(tokens, greeting, 'command');
 }

@@ -43,8 +43,6 @@ const LEADING_PHRASES = compilePatterns(
   'ensure|so|that|because i|im|we can|could|remember?',
   'its? time to|for',
   'go ahead',
-  'good morning|afternoon|evening|night',
-  'goodnight',
   'on the dot',
   'instead of',
   'rather than',

@@ -15,7 +15,8 @@ export type ClockTime = Span & {
   hour: number;
   minute: number;
   meridiem: Meridiem | null;
-  hasLeadingZero: boolean;
+  /** True for "07:00" and "700 hours". */
+  is24HourNotation: boolean;
   hasMinutes: boolean;
   /**
    * `explicit` can only be a time ("7:30", "7pm", "noon"). The others depend on
@@ -125,7 +126,7 @@ function readNamedTime(tokens: Token[], start: number): ClockTime {
     hour: 12,
     minute: hasMinutes ? (tokens[start + 1]?.value ?? 0) : 0,
     meridiem: MERIDIEM_BY_WORD.get(tokens[start]?.word) ?? null,
-    hasLeadingZero: false,
+    is24HourNotation: false,
     hasMinutes,
     format: 'explicit',
   };
@@ -159,7 +160,9 @@ export function readClockTime(
     hour,
     minute: digits.minuteText.length === 2 ? Number(digits.minuteText) : NaN,
     meridiem: MERIDIEM_BY_WORD.get(meridiemToken?.word) ?? null,
-    hasLeadingZero: digits.hourText.startsWith('0'),
+    is24HourNotation:
+      digits.hourText.startsWith('0') ||
+      (digits.format === 'compact' && suffix?.tokens[0]?.word === 'hour'),
     hasMinutes: digits.format !== 'hour',
     format: suffix ? 'explicit' : digits.format,
   };

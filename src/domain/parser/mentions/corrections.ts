@@ -92,11 +92,15 @@ export function removeRetracted<T extends Span>(
   mentions: T[],
   replacements: Span[] = mentions,
 ): T[] {
+  if (mentions.length === 0) return mentions;
+  const lastReplacementStart = Math.max(
+    0,
+    ...replacements.map(({ start }) => start),
+  );
+  let markerIndex = lastReplacementStart - 1;
+  while (markerIndex >= 0 && tokens[markerIndex]?.role !== 'correction')
+    markerIndex -= 1;
   return mentions.filter(
-    (mention) =>
-      !isNegated(tokens, mention) &&
-      !replacements.some((replacement) =>
-        isCorrectedBy(tokens, mention, replacement),
-      ),
+    (mention) => mention.end > markerIndex && !isNegated(tokens, mention),
   );
 }

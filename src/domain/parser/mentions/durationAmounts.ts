@@ -36,7 +36,7 @@ function isClockNotation(
 ): boolean {
   if (count === undefined || unit?.word !== 'hour') return false;
   if (
-    /^(\d{3,4}|0\d|\d\d\.\d\d)$/.test(count.word) ||
+    /^(\d{3,4}|0\d|\d\d\.\d\d|\d\.00)$/.test(count.word) ||
     tokens[start - 1]?.word === 'at' ||
     (unit.text === 'h' && tokens[start + 2]?.role === 'day')
   )
@@ -168,7 +168,7 @@ const AMOUNT_RULES = compileRules<Amount>([
   createRule('in <number> to? <number> <unit>', readDelayRange),
   createRule('<number>|an hour and? <number>', readHoursWithBareMinutes),
   createRule('<number>|<decimal>|a|an|another more? <unit>', readCountedUnits),
-  createRule('in <number>', readBareDelay),
+  createRule('in about|around|like? <number>', readBareDelay),
   createRule('in hour', ({ start }) => ({
     minutes: MINUTES_PER_HOUR,
     start: start + 1,

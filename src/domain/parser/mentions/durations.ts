@@ -40,7 +40,8 @@ const RELATION_SUFFIXES: [Duration['relation'], PatternSet][] = [
   [
     'delay',
     compilePatterns(
-      'from right? now',
+      'from|after right? now',
+      'in|into the future',
       'from the? current|this time|moment',
       'later',
     ),

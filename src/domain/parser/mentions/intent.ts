@@ -10,7 +10,8 @@ export type Intent = {
 
 const WAKE_PHRASES = compilePatterns(
   'wake|wakes|waking|woken|woke|awake|awakened|awoken|rouse',
-  'get|gets|getting|be|im me|us? up',
+  'get|gets|getting|be|im|am me|us|myself|him|her|everyone? up',
+  'get my|the butt|ass|kids|son|daughter up',
   'out of bed',
   'need|want|have|walk|make me|us up',
   'sleep in? past|until|later',

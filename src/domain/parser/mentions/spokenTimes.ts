@@ -13,10 +13,10 @@ const COMMON_MINUTES_TO_HOUR = [5, 10, 15, 20, 25];
 
 function addMinutesToHour(time: ClockTime, minutes: number): ClockTime {
   if (minutes > 0) return { ...time, minute: minutes };
-  const { hour, meridiem, hasLeadingZero } = time;
+  const { hour, meridiem, is24HourNotation } = time;
   return {
     ...time,
-    hour: hour === 1 && !hasLeadingZero ? 12 : (hour + 23) % 24,
+    hour: hour === 1 && !is24HourNotation ? 12 : (hour + 23) % 24,
     minute: MINUTES_PER_HOUR + minutes,
     // "Ten to noon" is in the morning.
     meridiem: hour === 12 && meridiem ? OPPOSITE_MERIDIEM[meridiem] : meridiem,
@@ -69,7 +69,7 @@ function readCurrentTime(
     hour,
     minute: now.getMinutes(),
     meridiem: hour < 12 ? 'am' : 'pm',
-    hasLeadingZero: false,
+    is24HourNotation: false,
     hasMinutes: true,
     format: 'explicit',
   };

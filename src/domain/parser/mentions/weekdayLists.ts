@@ -4,6 +4,7 @@ import { type Match } from '../tokens/patterns';
 import { applyRules, compileRules, createRule } from '../tokens/rules';
 import {
   hasWord,
+  isContentWord,
   type ParseContext,
   precedesContentWord,
   precedesProperNoun,
@@ -56,6 +57,22 @@ function startsTitle(tokens: Token[], { end }: Span): boolean {
   );
 }
 
+/** True for "buy sun dried tomatoes", "SAT prep" and "we'd". */
+function isHomonym(tokens: Token[], span: Span): boolean {
+  const text = tokens[span.start]?.text ?? '';
+  if (!/^(sun|sat|wed)$/i.test(text)) return /^we['’]d$/i.test(text);
+  const previous = tokens[span.start - 1];
+  const isInsideLabel =
+    text === 'sun' &&
+    isContentWord(previous) &&
+    precedesContentWord(tokens, span);
+  return (
+    isInsideLabel ||
+    hasWord(previous, HOMONYM_PREFIXES) ||
+    hasWord(tokens[span.end], HOMONYM_SUFFIXES)
+  );
+}
+
 function readWeekday(
   match: Match,
   { tokens }: ParseContext,
@@ -68,11 +85,7 @@ function readWeekday(
     startsTitle(tokens, match)
   )
     return null;
-  const isHomonym =
-    /^(sun|sat|wed)$/i.test(token.text) &&
-    (hasWord(previous, HOMONYM_PREFIXES) ||
-      hasWord(tokens[match.end], HOMONYM_SUFFIXES));
-  if (isHomonym || /^we['’]d$/i.test(token.text)) return null;
+  if (isHomonym(tokens, match)) return null;
   const namesAlarm =
     hasApostrophe(token) && hasWord(tokens[match.end], ALARM_NOUNS);
   return {

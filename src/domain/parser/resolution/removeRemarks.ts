@@ -2,7 +2,8 @@ import { isWholeDays } from '../mentions/durations';
 import type { Mentions } from '../mentions/findMentions';
 import { setRole, type Span, startsWithin, type Token } from '../tokens/token';
 import { createWordSet } from '../tokens/vocabulary';
-import { isCertainTime, followsAlarmCommand } from './timeRank';
+import { followsAlarmCommand } from './commandWords';
+import { isCertainTime } from './timeRank';
 
 const DAY_QUALIFIERS = createWordSet(
   'starting beginning from until through except not skip',

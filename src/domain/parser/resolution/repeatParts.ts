@@ -27,7 +27,7 @@ export type RepeatParts = {
 
 const EXCEPTION_PREFIXES = compilePatterns(
   'but? except|no|not|never|without|skip|skipping for|on|including? the?',
-  'but|bar|accept|expect for|on?',
+  'but|bar|save|accept|expect for|on?',
   'other than on?',
   'apart|aside from on?',
 );
@@ -51,12 +51,7 @@ export function claimPrefixes<T extends Span>(
   spans: T[],
 ): T[] {
   if (spans.length === 0) return [];
-  const matches = findMatches(
-    tokens,
-    prefixes,
-    0,
-    Math.max(...spans.map(({ start }) => start)),
-  );
+  const matches = findMatches(tokens, prefixes);
   return spans.filter((span) => {
     const prefix = matches.find(({ end }) => end === span.start);
     if (prefix) setRole(tokens, prefix, 'day');

@@ -18,7 +18,7 @@ export type HourReading = {
 const LAST_NIGHT_HOUR = 4;
 
 function getStatedHour(
-  { hour, meridiem, hasLeadingZero }: ClockTime,
+  { hour, meridiem, is24HourNotation }: ClockTime,
   period: DayPeriod | null,
 ): number | null {
   const amHour = hour % 12;
@@ -27,7 +27,7 @@ function getStatedHour(
   if (period === 'morning' || (period === 'night' && amHour <= LAST_NIGHT_HOUR))
     return amHour;
   if (period) return amHour + 12;
-  return hasLeadingZero ? hour : null;
+  return is24HourNotation ? hour : null;
 }
 
 function getAssumedHours(

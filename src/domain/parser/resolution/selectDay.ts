@@ -19,7 +19,7 @@ import {
   type Token,
 } from '../tokens/token';
 import { createWordSet, RANGE_WORDS } from '../tokens/vocabulary';
-import { ALARM_COMMANDS } from './timeRank';
+import { ALARM_COMMANDS } from './commandWords';
 
 const WEEKDAY_MODIFIERS = createWordSet(
   'this next coming upcoming following last the',

@@ -16,7 +16,7 @@ import {
   DETERMINERS,
   MINUTES_PER_DAY,
 } from '../tokens/vocabulary';
-import { COMMAND_WORDS, followsAlarmCommand } from './timeRank';
+import { COMMAND_WORDS, followsAlarmCommand } from './commandWords';
 
 export type DurationSelection = {
   /** The time from now, if the request is relative. */
@@ -73,6 +73,7 @@ function isExplanation(
   );
 }
 
+/** "Later" and "ahead" count from now only if there is no clock time. */
 function selectDelay(
   tokens: Token[],
   durations: Duration[],
@@ -86,8 +87,9 @@ function selectDelay(
   return (
     delays[0] ??
     durations.find(
-      ({ relation, minutes }) =>
-        relation === 'length' && minutes <= 2 * MINUTES_PER_DAY,
+      ({ relation, minutes, end }) =>
+        (relation === 'length' || tokens[end - 1]?.word === 'ahead') &&
+        minutes <= 2 * MINUTES_PER_DAY,
     )
   );
 }

@@ -28,7 +28,10 @@ function getPeriodHint(
   mention: PeriodMention,
   suggestsMorning: boolean,
 ): DayPeriod | null {
-  if (mention.period === 'morning') return 'morning';
+  const isWakeTime =
+    tokens[mention.start - 1]?.word === 'up' ||
+    tokens[mention.start - 2]?.word === 'up';
+  if (mention.period === 'morning' || isWakeTime) return mention.period;
   if (tokens[mention.end]?.word === 'shift') return 'afternoon';
   // "Wake me at 7 for my evening flight" is in the morning.
   if (suggestsMorning) return null;

@@ -11,13 +11,9 @@ import {
   type Token,
 } from '../tokens/token';
 import { createWordSet } from '../tokens/vocabulary';
+import { COMMAND_WORDS } from './commandWords';
 import { mergeRanges } from './timeRanges';
-import {
-  COMMAND_WORDS,
-  getTimeRank,
-  isCertainTime,
-  isEventTime,
-} from './timeRank';
+import { getTimeRank, isCertainTime, isEventTime } from './timeRank';
 
 const LIST_WORDS = createWordSet('and or then also again another');
 
@@ -47,7 +43,7 @@ function applyMeridiemCorrection(
     correction.role = 'time';
     return { ...time, meridiem: correction.word };
   }
-  if (time.meridiem || time.hasLeadingZero || time.hour >= 12) return time;
+  if (time.meridiem || time.is24HourNotation || time.hour >= 12) return time;
   const relatedTime = allTimes.find(
     (other) =>
       other.meridiem &&

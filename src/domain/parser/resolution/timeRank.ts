@@ -1,26 +1,17 @@
 import type { ClockTime } from '../mentions/clockTime';
-import { IDENTIFIER_NOUNS, TIME_PREPOSITIONS } from '../mentions/numericTimes';
+import { IDENTIFIER_NOUNS } from '../mentions/labelNumbers';
+import { TIME_PREPOSITIONS } from '../mentions/numericTimes';
 import {
   hasWord,
   isContentWord,
   precedesContentWord,
   precedesProperNoun,
-  type Span,
   type Token,
 } from '../tokens/token';
-import { ALARM_NOUNS, createWordSet, DETERMINERS } from '../tokens/vocabulary';
+import { DETERMINERS } from '../tokens/vocabulary';
+import { COMMAND_WORDS, followsCommand } from './commandWords';
 
 const RANKS = { doubtful: 0, event: 1, certain: 2, commanded: 3 };
-
-export const ALARM_COMMANDS = new Set([
-  ...ALARM_NOUNS,
-  ...createWordSet('wake remind ring set ping buzz'),
-]);
-
-export const COMMAND_WORDS = new Set([
-  ...ALARM_COMMANDS,
-  ...createWordSet('up leave go out'),
-]);
 
 /** True for "my 3pm meeting", which names an event and not the ring time. */
 export function isEventTime(tokens: Token[], time: ClockTime): boolean {
@@ -34,24 +25,6 @@ export function isEventTime(tokens: Token[], time: ClockTime): boolean {
     (followsRingTime || (isNamedTime && previous?.word !== 'at')) &&
     precedesContentWord(tokens, time)
   );
-}
-
-/** True if one of `commands` precedes `span`, with no label word or other time between them. */
-function followsCommand(
-  tokens: Token[],
-  span: Span,
-  commands: Set<string>,
-): boolean {
-  for (let index = span.start - 1; index >= 0; index -= 1) {
-    const token = tokens[index];
-    if (hasWord(token, commands)) return true;
-    if (token?.role === 'time' || isContentWord(token)) return false;
-  }
-  return false;
-}
-
-export function followsAlarmCommand(tokens: Token[], span: Span): boolean {
-  return followsCommand(tokens, span, ALARM_COMMANDS);
 }
 
 /** True for "seat 12a", "John 3:16 at 8" and "at Five Guys". */

@@ -69,6 +69,8 @@ const VARIANTS_BY_WORD = {
   week: 'weeks wk wks',
   month: 'months',
   year: 'years',
+  seven: 'sevn sevan',
+  eight: 'eigt eght',
   forty: 'fourty',
   alarm: 'alarms alam alrm alarn alaram larm',
   reminder: 'reminders',
@@ -126,9 +128,13 @@ const CORRECTLY_SPELLED_WORDS = new Set([
     minuet expect excerpt rewind remand pleased eleventh fifteenth midday`),
 ]);
 
-/** Matches the first word of "wakeme" or "7amtomorrow", which were typed without a space. */
-export const JOINED_PREFIX =
-  /wake(?=me)|me(?=up\b)|set(?=alarm)|(?:[ap]m|every|next|this)(?=tom|tmr|toni|morn|week|[a-z]{2,6}day)|(?:twen|thir|fou?r|fif)ty(?=five)|(?:five|six|seven|eight|nine|ten)(?=thirty|fifteen)|o(?=['’]five)/;
+/** Matches the first word of "wakeme", "7amtomorrow" or "sixthirty", which lack a space. */
+export const JOINED_PREFIXES = [
+  /wake(?=me)|me(?=up\b)|set(?=alarm)|o(?=['’]five)/,
+  /(?:[ap]m|every|next|this)(?=tom|tmr|toni|morn|week|[a-z]{2,6}day)/,
+  /(?:twen|thir|fou?r|fif)ty(?=five)/,
+  /(?:four|five|six|seven|eight|nine|ten)(?=thirty|fifteen|ish\b|[ap]m\b)/,
+];
 
 /** The keywords that a word can be a typo of, by its length and then its first letter. */
 const CANDIDATE_INDEX: (Map<string, string[]> | undefined)[] = [];

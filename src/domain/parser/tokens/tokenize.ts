@@ -7,13 +7,12 @@ import {
 import { LETTER_SUFFIX_REWRITES } from './letterSuffixes';
 import { COMPOUND_NUMBER_REWRITES, NUMBER_WORD_REWRITES } from './numberWords';
 import { applyRewrites } from './rewrites';
-import { getCanonicalWord, JOINED_PREFIX } from './spelling';
+import { getCanonicalWord, JOINED_PREFIXES } from './spelling';
 import type { Token } from './token';
 import { expandWeekdayInitials } from './weekdayInitials';
 
-/** In order of precedence. */
+/** In order of precedence, after `JOINED_PREFIXES`. */
 const TOKEN_FORMATS = {
-  joinedPrefix: JOINED_PREFIX,
   word: /[a-zÀ-\u1fff]+(?:['’‘`´][a-z]+)*/,
   amount: /[$£€#]\d+(?:[.,]\d+)*|\d+(?:\.\d+)?[%°]/,
   phoneNumber: /(?:1-)?(?:\d{3}-)+\d{4}/,
@@ -31,7 +30,7 @@ const TOKEN_FORMATS = {
 };
 
 const TOKEN_PATTERN = new RegExp(
-  Object.values(TOKEN_FORMATS)
+  [...JOINED_PREFIXES, ...Object.values(TOKEN_FORMATS)]
     .map((format) => format.source)
     .join('|'),
   'gi',
