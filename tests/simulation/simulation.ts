@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { Alarm, AlarmSettings } from '~/domain/alarm';
+import { isInPast } from '~/domain/schedule';
 import { toWallTime } from '~/domain/zonedTime';
 import type { SystemAlarm } from '~/services/alarmScheduler';
 import { createFakeServices } from '~dev/fakes/fakeServices';
@@ -19,7 +20,7 @@ export type AlarmModel = {
   connectionId: string | null;
   /** Null for a repeating alarm. */
   date: string | null;
-  /** True once the device's calendar has reached `date`, so the alarm may have elapsed. */
+  /** True once the app may treat the alarm as elapsed. */
   hasBeenDue: boolean;
   wasRemovalRequested: boolean;
   wasEnablingRequested: boolean;
@@ -75,6 +76,7 @@ export class Simulation {
     const today = toWallTime(this.services.clock.getNow()).date;
     for (const model of this.alarmModels) {
       model.hasBeenDue ||= model.date !== null && model.date <= today;
+      model.hasBeenDue ||= this.isAbsentAndPastInStoredZone(model);
     }
   }
 
@@ -100,6 +102,17 @@ export class Simulation {
         throw new Error(`app is not idle after ${stepCount} steps`);
       await this.runStep(0, 'success');
     }
+  }
+
+  /** The app cannot distinguish this from an alarm that rang before westward travel. */
+  private isAbsentAndPastInStoredZone(model: AlarmModel) {
+    const alarm = this.alarms.find(({ id }) => id === model.id);
+    if (alarm?.status !== 'set') return false;
+    const { instant } = this.services.clock.getNow();
+    return (
+      this.getSystemAlarms(model.label).length === 0 &&
+      isInPast(alarm, { instant, timeZone: alarm.timeZone })
+    );
   }
 
   private startProcess() {
