@@ -1,4 +1,6 @@
 import type { Alarm } from '~/domain/alarm';
+import { isPastBy } from '~/domain/schedule';
+import { DAY_MS, type ZonedTime } from '~/domain/zonedTime';
 
 /** Keeps the alarm snapshot within the server's request size limit. */
 export const MAX_UNSCHEDULED_ASSISTANT_ALARM_COUNT = 200;
@@ -43,4 +45,11 @@ export function replaceAlarm(
     ...otherAlarms.filter((candidate) => !isFailedAttempt(candidate, alarm)),
     alarm,
   ]);
+}
+
+/** Returns the failed alarms, except one-offs that were due more than a day ago. */
+export function listCurrentFailures(alarms: Alarm[], now: ZonedTime): Alarm[] {
+  return alarms.filter(
+    (alarm) => alarm.status === 'failed' && !isPastBy(alarm, now, DAY_MS),
+  );
 }

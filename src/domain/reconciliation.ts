@@ -1,5 +1,5 @@
 import { type Alarm, isSuspended } from '~/domain/alarm';
-import { isInPast } from '~/domain/schedule';
+import { isInPast, isPastBy } from '~/domain/schedule';
 import { DAY_MS, MINUTE_MS, type ZonedTime } from '~/domain/zonedTime';
 
 /** The system can fire an alarm minutes late, so a due alarm is not cancelled at once. */
@@ -13,10 +13,6 @@ export type SystemObservation = {
   hasPermission: boolean;
   now: ZonedTime;
 };
-
-function isPastBy(alarm: Alarm, now: ZonedTime, durationMs: number): boolean {
-  return isInPast(alarm, { ...now, instant: now.instant - durationMs });
-}
 
 function hasRung(
   alarm: Alarm,

@@ -52,6 +52,14 @@ export function isInPast(schedule: AlarmSchedule, now: ZonedTime): boolean {
   return getNextRingTime(schedule, now) === null;
 }
 
+export function isPastBy(
+  schedule: AlarmSchedule,
+  now: ZonedTime,
+  durationMs: number,
+): boolean {
+  return isInPast(schedule, { ...now, instant: now.instant - durationMs });
+}
+
 /** Sorts active alarms by next ring time, followed by the others by time of day. */
 export function sortByNextRingTime(alarms: Alarm[], now: ZonedTime): Alarm[] {
   const oldestFirst = [...alarms].sort(

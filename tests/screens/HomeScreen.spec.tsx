@@ -94,6 +94,17 @@ it('shows a failed alarm in preference to a later activity event', async () => {
   expect(screen.getByText("9:30 AM alarm isn't set")).toBeOnTheScreen();
 });
 
+it('replaces the hint with a concerned character when an alarm has failed', async () => {
+  runtime.services.alarmScheduler.setError(new Error('schedule failed'));
+  await addUserAlarm(runtime);
+  await renderHome();
+
+  expect(
+    screen.getByTestId('scene-day-concerned', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/^Ask your assistant/)).not.toBeOnTheScreen();
+});
+
 it('stops flagging a failed one-off a day after its time', async () => {
   runtime.services.alarmScheduler.setError(new Error('schedule failed'));
   await addUserAlarm(runtime);

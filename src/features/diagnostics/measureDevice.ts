@@ -1,3 +1,4 @@
+import { listCurrentFailures } from '~/domain/alarmList';
 import type { SchedulerDiagnostics } from '~/services/alarmScheduler';
 import type { PermissionStatus } from '~/services/types';
 import type { Runtime } from '~/state/runtime';
@@ -23,7 +24,7 @@ export function measureDevice({
     const systemAlarms = await alarmScheduler.list();
     const { alarms } = alarmStore.getState();
     const setAlarms = alarms.filter(({ status }) => status === 'set');
-    const failedAlarms = alarms.filter(({ status }) => status === 'failed');
+    const failedAlarms = listCurrentFailures(alarms, services.clock.getNow());
     const missingAlarms = setAlarms.filter(
       ({ systemAlarmId }) =>
         !systemAlarms.some(({ id }) => id === systemAlarmId),

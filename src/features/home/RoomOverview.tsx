@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { listCurrentFailures } from '~/domain/alarmList';
 import { AlarmBanners } from '~/features/alarms/components/AlarmBanners';
 import { useAlarms } from '~/features/alarms/useAlarms';
 import { AssistantRow } from '~/features/home/AssistantRow';
 import { LatestActivityRow } from '~/features/home/LatestActivityRow';
 import { useUpcomingRings } from '~/features/home/useUpcomingRings';
 import { Room } from '~/features/room/Room';
+import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { spacing } from '~/theme';
 
 const MIN_ROOM_HEIGHT = 200;
@@ -21,6 +23,7 @@ export function RoomOverview({
 }): ReactElement {
   const navigation = useNavigation();
   const alarms = useAlarms();
+  const hasFailures = listCurrentFailures(alarms, useCurrentTime()).length > 0;
   const shelfAlarms = useUpcomingRings()
     .slice(0, MAX_SHELF_ALARM_COUNT)
     .map(({ alarm }) => alarm);
@@ -34,6 +37,7 @@ export function RoomOverview({
       <View style={styles.room}>
         <Room
           alarms={shelfAlarms}
+          hasFailures={hasFailures}
           isListening={isListening}
           onAlarmPress={(alarmId) =>
             navigation.navigate('AlarmDetail', { alarmId })

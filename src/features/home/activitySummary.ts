@@ -1,10 +1,10 @@
 import type { ActivityEvent } from '~/domain/activity';
 import type { Alarm } from '~/domain/alarm';
+import { listCurrentFailures } from '~/domain/alarmList';
 import { formatTimeAgo } from '~/domain/dateFormat';
-import { isInPast } from '~/domain/schedule';
 import { capitalizeText, formatCount } from '~/domain/textFormat';
 import { formatTime } from '~/domain/timeFormat';
-import { DAY_MS, type ZonedTime } from '~/domain/zonedTime';
+import type { ZonedTime } from '~/domain/zonedTime';
 import { describeActivityEvent } from '~/features/activity/activityText';
 
 export type ActivitySummary = {
@@ -13,16 +13,10 @@ export type ActivitySummary = {
   subtitle: string;
 };
 
-/** Omits a one-off that was due more than a day ago, which needs no more attention. */
 function summarizeFailures(
-  alarms: Alarm[],
-  now: ZonedTime,
+  failedAlarms: Alarm[],
   is24Hour: boolean,
 ): ActivitySummary | null {
-  const oneDayAgo = { ...now, instant: now.instant - DAY_MS };
-  const failedAlarms = alarms.filter(
-    (alarm) => alarm.status === 'failed' && !isInPast(alarm, oneDayAgo),
-  );
   const latestAlarm = failedAlarms.at(-1);
   if (!latestAlarm) return null;
 
@@ -43,7 +37,10 @@ export function summarizeActivity(
   now: ZonedTime,
   is24Hour: boolean,
 ): ActivitySummary {
-  const failureSummary = summarizeFailures(alarms, now, is24Hour);
+  const failureSummary = summarizeFailures(
+    listCurrentFailures(alarms, now),
+    is24Hour,
+  );
   if (failureSummary) return failureSummary;
 
   if (!latestEvent) {

@@ -16,12 +16,14 @@ import { useLighting } from '~/features/room/useLighting';
 export type RoomProps = {
   /** Up to three upcoming alarms, in ring order. */
   alarms: Alarm[];
+  hasFailures: boolean;
   isListening: boolean;
   onAlarmPress: (alarmId: string) => void;
 };
 
 export function RoomContent({
   alarms,
+  hasFailures,
   isListening,
   onAlarmPress,
   size,
@@ -36,6 +38,7 @@ export function RoomContent({
   function getPose(): CharacterPose {
     if (isListening) return 'listening';
     if (newAlarmIds.length > 0) return 'lookingUp';
+    if (hasFailures) return 'concerned';
     if (alarms.length === 0) return 'waving';
     return lighting.period === 'night' ? 'sleeping' : 'idle';
   }
@@ -57,7 +60,9 @@ export function RoomContent({
         onAlarmPress={onAlarmPress}
       />
       <InstrumentButtons layout={scene} onPress={playPreview} />
-      {alarms.length === 0 && !timeline && <EmptyHint layout={scene} />}
+      {alarms.length === 0 && !hasFailures && !timeline && (
+        <EmptyHint layout={scene} />
+      )}
     </>
   );
 }

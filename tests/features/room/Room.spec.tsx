@@ -17,6 +17,7 @@ async function renderRoom(props = {}) {
     return (
       <Room
         alarms={useAlarms()}
+        hasFailures={false}
         isListening={false}
         onAlarmPress={jest.fn()}
         {...props}
