@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { useIsFontEnlarged } from '~/hooks/useIsFontEnlarged';
 import type { RootStackParamList } from '~/navigation/types';
 import { ActivityScreen } from '~/screens/ActivityScreen';
 import { AlarmDetailScreen } from '~/screens/AlarmDetailScreen';
@@ -28,20 +29,20 @@ const DEFAULT_OPTIONS: NativeStackNavigationOptions = {
 };
 
 // Only iOS has a collapsing large title, so Android enlarges the toolbar's title.
-function getLargeTitleOptions(title: string): NativeStackNavigationOptions {
-  const { fontFamily, fontSize } = typography.title;
+function useLargeTitleOptions(): NativeStackNavigationOptions {
+  // The system's font scale also enlarges the title, and both together would truncate it.
+  const { fontFamily, fontSize } =
+    typography[useIsFontEnlarged() ? 'bodyStrong' : 'title'];
   return Platform.OS === 'ios'
-    ? { title, headerLargeTitleEnabled: true }
-    : {
-        title,
-        headerTitleAlign: 'left',
-        headerTitleStyle: { fontFamily, fontSize },
-      };
+    ? { headerLargeTitleEnabled: true }
+    : { headerTitleAlign: 'left', headerTitleStyle: { fontFamily, fontSize } };
 }
 
 type Props = { initialRouteName: 'Home' | 'Onboarding' };
 
 export function RootStack({ initialRouteName }: Props): ReactElement {
+  const largeTitleOptions = useLargeTitleOptions();
+
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
@@ -54,7 +55,7 @@ export function RootStack({ initialRouteName }: Props): ReactElement {
       <Stack.Screen
         name="Alarms"
         component={AlarmsScreen}
-        options={getLargeTitleOptions('Alarms')}
+        options={{ ...largeTitleOptions, title: 'Alarms' }}
       />
       <Stack.Screen
         name="AlarmDetail"
@@ -65,24 +66,24 @@ export function RootStack({ initialRouteName }: Props): ReactElement {
       <Stack.Screen
         name="Settings"
         component={SettingsScreen}
-        options={getLargeTitleOptions('Settings')}
+        options={{ ...largeTitleOptions, title: 'Settings' }}
       />
       <Stack.Screen
         name="Connections"
         component={ConnectionsScreen}
-        options={getLargeTitleOptions('Connections')}
+        options={{ ...largeTitleOptions, title: 'Connections' }}
       />
       <Stack.Screen name="Pair" component={PairScreen} />
       <Stack.Screen name="Upgrade" component={UpgradeScreen} />
       <Stack.Screen
         name="Privacy"
         component={PrivacyScreen}
-        options={getLargeTitleOptions('Privacy')}
+        options={{ ...largeTitleOptions, title: 'Privacy' }}
       />
       <Stack.Screen
         name="Activity"
         component={ActivityScreen}
-        options={getLargeTitleOptions('Activity')}
+        options={{ ...largeTitleOptions, title: 'Activity' }}
       />
       <Stack.Screen
         name="Diagnostics"
