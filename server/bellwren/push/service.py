@@ -103,14 +103,20 @@ def repeat_pushes() -> None:
     device_ids: set[UUID] = set()
     with begin_transaction() as session:
         for push_count, delay in enumerate(REPEAT_DELAYS, start=1):
-            statement = (
-                update(Command)
+            due_ids = (
+                select(Command.id)
                 .where(
                     IS_QUEUED_OR_DELIVERED,
                     IS_UNCONFIRMED,
                     Command.requested_at <= get_current_time() - delay,
                     Command.push_count < push_count,
                 )
+                # This task takes no device lock, so waiting could deadlock with a request.
+                .with_for_update(skip_locked=True)
+            )
+            statement = (
+                update(Command)
+                .where(Command.id.in_(due_ids))
                 .values(push_count=push_count)
                 .returning(Command.device_id)
             )

@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from bellwren.clock import get_current_time
+from bellwren.commands.models import Command
+from bellwren.database import begin_transaction
 from bellwren.push.service import repeat_pushes, send_push
 from tests.support.factories import insert_command
 
@@ -15,7 +17,7 @@ def pushed_device_ids(monkeypatch):
 
 
 def insert_command_with_age(connection, age, **columns):
-    insert_command(connection, requested_at=get_current_time() - age, **columns)
+    return insert_command(connection, requested_at=get_current_time() - age, **columns)
 
 
 def test_repeats_four_times_with_increasing_delays(connection, pushed_device_ids, time_machine):
@@ -63,6 +65,17 @@ def test_expired_command_is_not_repeated(connection, pushed_device_ids):
     insert_command_with_age(connection, timedelta(hours=25))
 
     repeat_pushes()
+
+    assert pushed_device_ids == []
+
+
+def test_command_that_a_request_has_locked_is_skipped(connection, pushed_device_ids, start_call):
+    command = insert_command_with_age(connection, timedelta(minutes=3))
+
+    with begin_transaction() as session:
+        session.get(Command, command.id, with_for_update=True)
+        wait_for_task = start_call(repeat_pushes)
+        wait_for_task()
 
     assert pushed_device_ids == []
 
