@@ -5,11 +5,13 @@ import { Icon } from '~/components/Icon';
 import { PressableOpacity } from '~/components/PressableOpacity';
 import { getConnectorUrl } from '~/features/connections/connectorLinks';
 import { copyText } from '~/features/connections/copyText';
+import { useCompactWindow } from '~/hooks/useCompactWindow';
 import { useRuntime } from '~/hooks/useRuntime';
 import { createThemedStyles, radius, spacing } from '~/theme';
 
 export function ConnectorAddress(): ReactElement {
   const styles = useStyles();
+  const variant = useCompactWindow() ? 'captionStrong' : 'label';
   const connectorUrl = getConnectorUrl(useRuntime().services.config);
 
   return (
@@ -18,7 +20,7 @@ export function ConnectorAddress(): ReactElement {
       onPress={() => copyText(connectorUrl, 'Address copied')}
       style={styles.field}
     >
-      <AppText variant="label" style={styles.address}>
+      <AppText variant={variant} style={styles.address}>
         {connectorUrl}
       </AppText>
       <Icon name="copy-outline" color="accent" />
