@@ -35,22 +35,19 @@ export async function superviseServices(
       return { ...child, ready: child.waitUntilReady(isReady) };
     },
   );
-  const unexpectedExits = children.map(async ({ name, exited }) => {
-    throw new Error(`${name} exited with code ${await exited}.`);
-  });
 
-  async function runUntilStopRequest(): Promise<void> {
+  async function runUntilExit(): Promise<never> {
     await Promise.all(children.map(({ ready }) => ready));
     console.log(`\n${readyMessage}\n`);
-    await stopRequested;
+    return Promise.race(
+      children.map(async ({ name, exited }) => {
+        throw new Error(`${name} exited with code ${await exited}.`);
+      }),
+    );
   }
 
   try {
-    await Promise.race([
-      stopRequested,
-      ...unexpectedExits,
-      runUntilStopRequest(),
-    ]);
+    await Promise.race([stopRequested, runUntilExit()]);
   } finally {
     isOutputMuted = true;
     await Promise.all(children.map((child) => child.stop()));
