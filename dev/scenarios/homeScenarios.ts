@@ -77,6 +77,12 @@ export const HOME_SCENARIOS: Scenario[] = [
   buildScenario('home-server-unreachable', ({ services }) =>
     services.network.setAirplaneMode(true),
   ),
+  buildScenario('home-full-screen-denied', ({ services }) =>
+    services.alarmScheduler.setDiagnostics({
+      canUseFullScreen: false,
+      alarmVolume: 1,
+    }),
+  ),
   {
     name: 'home-permission-undetermined',
     arrange: ({ services }) =>
