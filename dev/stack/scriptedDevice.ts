@@ -23,6 +23,12 @@ export type ScriptedDevice = {
   disconnectSocket(): Promise<void>;
 };
 
+export function createWordIndexes(): number[] {
+  return Array.from({ length: CODE_WORD_COUNT }, () =>
+    randomInt(WORD_LIST_LENGTH),
+  );
+}
+
 export async function registerScriptedDevice(
   serverUrl: string,
 ): Promise<ScriptedDevice> {
@@ -56,13 +62,7 @@ export async function registerScriptedDevice(
     secret,
     setPushToken: (pushToken) =>
       apiClient.updateDevice(secret, { timeZone: TIME_ZONE, pushToken }),
-    createPairing: () =>
-      apiClient.createPairing(
-        secret,
-        Array.from({ length: CODE_WORD_COUNT }, () =>
-          randomInt(WORD_LIST_LENGTH),
-        ),
-      ),
+    createPairing: () => apiClient.createPairing(secret, createWordIndexes()),
     allowPairing: (pairingId) => apiClient.allowPairing(secret, pairingId),
     denyPairing: (pairingId) => apiClient.denyPairing(secret, pairingId),
     getCommands: () => apiClient.listCommands(secret),

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { connectAssistant } from '~dev/mcp/assistant';
 import { startRedirectListener } from '~dev/mcp/redirectListener';
 
+import { submitCode } from '../connector/signInPage';
 import { type AppDriver, getWordList } from './appDriver';
 
 /** Opens Pair, and signs the official client in through the sign-in page in a second tab. */
@@ -20,10 +21,7 @@ export async function signInThroughBrowser(
   async function signIn(authorizationUrl: URL) {
     const signInPage = await app.page.context().newPage();
     await signInPage.goto(authorizationUrl.href);
-    await signInPage
-      .getByLabel('Four words')
-      .fill((await codeWords.allTextContents()).join(' '));
-    await signInPage.keyboard.press('Enter');
+    await submitCode(signInPage, (await codeWords.allTextContents()).join(' '));
 
     const matchWords = getWordList(signInPage, 'Match words');
     await expect(matchWords).toHaveCount(2);

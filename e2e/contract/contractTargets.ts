@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import { type ApiClient, createApiClient } from '~/services/api/apiClient';
 import { createFakeClock } from '~dev/fakes/fakeClock';
 import { createFakeRandom } from '~dev/fakes/fakeRandom';
@@ -19,10 +17,6 @@ export type ContractTarget = {
   listSetLabels(): Promise<string[]>;
   stop(): Promise<void>;
 };
-
-export function createWordIndexes() {
-  return Array.from({ length: 4 }, () => randomInt(2048));
-}
 
 export async function startInMemoryTarget(): Promise<ContractTarget> {
   const server = createInMemoryServer(createFakeClock(), createFakeRandom());

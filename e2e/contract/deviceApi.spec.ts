@@ -1,9 +1,9 @@
 import type { Command, ReportedAlarm } from '~/services/api/types';
+import { createWordIndexes } from '~dev/stack/scriptedDevice';
 
 import { expect, provideService, test as serverTest } from '../fixtures/server';
 import {
   type ContractTarget,
-  createWordIndexes,
   startInMemoryTarget,
   startRealTarget,
 } from './contractTargets';
